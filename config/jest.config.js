@@ -1,0 +1,26 @@
+const PACKAGES_SHIPPED_UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@shopify/react-native-skia',
+  '@litertjs',
+  'standard-navigation',
+];
+
+module.exports = {
+  rootDir: '..',
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  roots: ['<rootDir>/src', '<rootDir>/modules', '<rootDir>/scripts'],
+  testMatch: ['<rootDir>/src/__tests__/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/config/jest.setup.js'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@modules/(.*)$': '<rootDir>/modules/$1',
+    // The React Native build of axios cannot reach a loopback server from Node.
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_SHIPPED_UNCOMPILED.join('|')})`],
+  // The first test of a file that renders the router compiles the whole app.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,59 @@
+import type { ComponentType } from 'react';
+
+import type { Exercise } from '@/shared/exercises';
+
+export type Side = 'left' | 'right';
+export type LimbJoint = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle';
+export type KeypointName = 'nose' | `${Side}_${LimbJoint}`;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Point3D extends Point {
+  z: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** In the upright picture: x to the right and y down, on the same scale. */
+export interface Keypoint extends Point {
+  name: KeypointName;
+  /** 0 to 1. Zero outside the picture, where the position is the model's guess. */
+  confidence: number;
+  /** Metres from the middle of the hips, on the picture's axes, with z away from the camera. */
+  world?: Point3D;
+}
+
+export interface PoseFrame {
+  /** Empty when the picture holds no body. */
+  keypoints: Keypoint[];
+  /** When the picture was taken, in milliseconds on the source's own clock. */
+  ts: number;
+  /** The picture's size, in the keypoints' units. */
+  size?: Size;
+  /** The picture's mean brightness, 0 to 1. */
+  brightness?: number;
+  /** True when the preview shows this picture flipped left to right. */
+  previewFlipped?: boolean;
+}
+
+export type SourceFault = 'permission' | 'camera' | 'interrupted' | 'model';
+
+export interface PoseSourceProps {
+  /** False stops the camera. */
+  active: boolean;
+  /** What a scripted source should perform. Cameras ignore it. */
+  exercise: Exercise;
+  /** Called for every picture examined, with or without a body: at least 4 times a second. */
+  onFrame: (frame: PoseFrame) => void;
+  /** The next frame ends the fault. Mounting the source again restarts it. */
+  onFault: (fault: SourceFault) => void;
+}
+
+/** Fills its parent with the whole picture, letterboxed, and emits a pose for each frame. */
+export type PoseSource = ComponentType<PoseSourceProps>;

@@ -1,0 +1,55 @@
+import { create } from 'zustand';
+
+import { createQueue } from '../queue';
+import type { Guard } from './guards';
+import { eraseRecords, readRecord, writeRecord } from './records';
+
+export interface StoredValue<T> {
+  /** The last value read or written. What failed to save is never shown. */
+  get(): T;
+  useValue<Part>(select: (value: T) => Part): Part;
+  subscribe(listener: (value: T, previous: T) => void): () => void;
+  load(): Promise<T>;
+  /** Reads, changes and writes as one step. Returning the same value writes nothing. */
+  update(change: (current: T) => T): Promise<T>;
+}
+
+interface Options<T> {
+  key: string;
+  initial: T;
+  isValid: Guard<T>;
+}
+
+const inOrder = createQueue();
+const forgetters: (() => void)[] = [];
+
+export function createStoredValue<T>({ key, initial, isValid }: Options<T>): StoredValue<T> {
+  const useStore = create(() => ({ value: initial }));
+  const get = (): T => useStore.getState().value;
+  forgetters.push(() => useStore.setState({ value: initial }));
+
+  // Reading before every write means that a value that cannot be understood is never overwritten.
+  const update: StoredValue<T>['update'] = (change) =>
+    inOrder(async () => {
+      const stored = (await readRecord(key, isValid)) ?? get();
+      const value = change(stored);
+      if (value !== stored) await writeRecord(key, value);
+      if (JSON.stringify(value) !== JSON.stringify(get())) useStore.setState({ value });
+      return value;
+    });
+
+  return {
+    get,
+    update,
+    load: () => update((stored) => stored),
+    useValue: (select) => useStore(({ value }) => select(value)),
+    subscribe: (listener) => useStore.subscribe((now, before) => listener(now.value, before.value)),
+  };
+}
+
+export function eraseStoredValues(): Promise<void> {
+  return inOrder(async () => {
+    await eraseRecords();
+    forgetters.forEach((forget) => forget());
+  });
+}

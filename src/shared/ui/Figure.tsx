@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@/theme/colors';
+import { space } from '@/theme/spacing';
+
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  value: string;
+  unit?: string;
+  tone?: Tone;
+  size?: 'hero' | 'figure';
+}
+
+/** A big numeral under a small label, read out as one phrase: "Balance: 5.0 min". */
+export function Figure({ label, value, unit, tone, size = 'figure' }: Props) {
+  return (
+    <View accessible aria-label={`${label}: ${value}${unit ? ` ${unit}` : ''}`} style={styles.all}>
+      <Text variant="caption" tone="muted" centered>
+        {label}
+      </Text>
+      <View style={styles.amount}>
+        <Text variant={size} tone={tone}>
+          {value}
+        </Text>
+        {unit && <Text tone="muted">{unit}</Text>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  all: { alignItems: 'center', gap: space.xs },
+  amount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: space.sm,
+  },
+});

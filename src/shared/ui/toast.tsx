@@ -1,0 +1,30 @@
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { MAX_CONTENT_WIDTH, space } from '@/theme/spacing';
+import { useColors } from '@/theme/useColors';
+
+import { Card } from './Card';
+import { Text } from './Text';
+
+export function showToast(message: string): void {
+  Toast.show({ type: 'notice', text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function ToastHost() {
+  const { raised, border } = useColors();
+  const config: ToastConfig = {
+    notice: ({ text1 }) => (
+      <Card style={[styles.toast, { backgroundColor: raised, borderColor: border }]}>
+        <Text centered>{text1}</Text>
+      </Card>
+    ),
+  };
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: { width: '90%', maxWidth: MAX_CONTENT_WIDTH, borderWidth: 1 },
+});
