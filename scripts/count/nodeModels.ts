@@ -1,0 +1,33 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+
+import { loadLiteRt } from '@litertjs/core';
+
+import { compileModels } from '@/features/pose/lib/liteRtModels';
+import type { RunModel } from '@/features/pose/lib/trackPicture';
+
+const ROOT = join(__dirname, '../..');
+
+/** LiteRT.js expects a web worker, which loads its Emscripten glue with importScripts. */
+function importScripts(path: string): void {
+  const source = `${readFileSync(path, 'utf8')}\nreturn ModuleFactory;`;
+  const evaluate = new Function('require', '__dirname', '__filename', source);
+  Object.assign(globalThis, { ModuleFactory: evaluate(createRequire(path), dirname(path), path) });
+}
+
+/** Call once in a process. */
+export async function loadNodeModels(): Promise<RunModel> {
+  Object.assign(globalThis, { self: globalThis, importScripts, Module: { printErr() {} } });
+  // It also warns, at length, that Node has no WebGPU.
+  const { warn } = console;
+  console.warn = () => {};
+  await loadLiteRt(join(ROOT, 'node_modules/@litertjs/core/wasm'));
+  console.warn = warn;
+  const bytes = (name: string) =>
+    new Uint8Array(readFileSync(join(ROOT, 'src/assets/models', name)));
+  return compileModels({
+    detector: bytes('pose_detector.tflite'),
+    landmarks: bytes('pose_landmarks.tflite'),
+  });
+}

@@ -1,0 +1,17 @@
+import type { KeypointName } from '../types';
+
+export const KEYPOINT_NAMES: KeypointName[] = [
+  'nose',
+  'left_shoulder',
+  'right_shoulder',
+  'left_elbow',
+  'right_elbow',
+  'left_wrist',
+  'right_wrist',
+  'left_hip',
+  'right_hip',
+  'left_knee',
+  'right_knee',
+  'left_ankle',
+  'right_ankle',
+];

@@ -1,0 +1,92 @@
+import type { Point, Point3D } from '../types';
+import { type Region, regionAround, regionToPicture } from './region';
+import { sigmoid } from './sigmoid';
+
+export const LANDMARKS_SIDE = 256;
+
+const LANDMARK_COUNT = 39;
+const HIPS_LANDMARK = 33;
+const CROWN_LANDMARK = 34;
+const HEATMAP_SIDE = 64;
+const WINDOW_RADIUS = 3;
+const MIN_PEAK_TO_REFINE = 0.5;
+
+export interface Landmark extends Point {
+  visibility: number;
+  presence: number;
+  /** The heatmap's highest value nearby: how much the picture itself looks like this joint. */
+  peak: number;
+  world: Point3D;
+}
+
+export interface Sighting {
+  /** In the order of KEYPOINT_NAMES. */
+  landmarks: Landmark[];
+  /** Where to look in the next frame. */
+  region: Region;
+}
+
+function readLandmark(outputs: Float32Array[], index: number, region: Region): Landmark {
+  'worklet';
+  const values = outputs[0];
+  const heatmap = outputs[3];
+  const world = outputs[4];
+  let across = values[index * 5] / LANDMARKS_SIDE;
+  let down = values[index * 5 + 1] / LANDMARKS_SIDE;
+
+  const column = Math.floor(across * HEATMAP_SIDE);
+  const row = Math.floor(down * HEATMAP_SIDE);
+  const lastColumn = Math.min(HEATMAP_SIDE - 1, column + WINDOW_RADIUS);
+  const lastRow = Math.min(HEATMAP_SIDE - 1, row + WINDOW_RADIUS);
+  let peak = 0;
+  let total = 0;
+  let sumX = 0;
+  let sumY = 0;
+  for (let y = Math.max(0, row - WINDOW_RADIUS); y <= lastRow; y++) {
+    for (let x = Math.max(0, column - WINDOW_RADIUS); x <= lastColumn; x++) {
+      // The sigmoid is written out because a call to a helper is slow in a worklet.
+      const heat = 1 / (1 + Math.exp(-heatmap[(y * HEATMAP_SIDE + x) * LANDMARK_COUNT + index]));
+      if (heat > peak) peak = heat;
+      total += heat;
+      sumX += heat * x;
+      sumY += heat * y;
+    }
+  }
+  if (peak >= MIN_PEAK_TO_REFINE) {
+    across = sumX / total / HEATMAP_SIDE;
+    down = sumY / total / HEATMAP_SIDE;
+  }
+
+  const point = regionToPicture(region, across, down);
+  const cos = Math.cos(region.angle);
+  const sin = Math.sin(region.angle);
+  const worldX = world[index * 3];
+  const worldY = world[index * 3 + 1];
+  return {
+    x: point.x,
+    y: point.y,
+    visibility: sigmoid(values[index * 5 + 3]),
+    presence: sigmoid(values[index * 5 + 4]),
+    peak,
+    world: {
+      x: worldX * cos - worldY * sin,
+      y: worldX * sin + worldY * cos,
+      z: world[index * 3 + 2],
+    },
+  };
+}
+
+/** Null when the model finds no body in the region. */
+export function readSighting(outputs: Float32Array[], region: Region): Sighting | null {
+  'worklet';
+  const bodyProbability = outputs[1][0];
+  if (!(bodyProbability >= 0.5)) return null;
+  const noseAndLimbJoints = [0, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
+  return {
+    landmarks: noseAndLimbJoints.map((index) => readLandmark(outputs, index, region)),
+    region: regionAround(
+      readLandmark(outputs, HIPS_LANDMARK, region),
+      readLandmark(outputs, CROWN_LANDMARK, region)
+    ),
+  };
+}

@@ -1,0 +1,72 @@
+import type { Picture } from './picture';
+import type { Region } from './region';
+
+/** A model's square RGB input. */
+export interface ModelInput {
+  side: number;
+  values: Float32Array<ArrayBuffer>;
+  /** The same memory as `values`. An interpreter copies integers faster than it does floats. */
+  bits: Int32Array;
+  /** The bits of the float that each byte from 0 to 255 becomes. */
+  levels: Int32Array;
+}
+
+const FIXED_POINT_ONE = 65536;
+
+/** Black becomes `black`, and white becomes 1. */
+export function createModelInput(side: number, black: number): ModelInput {
+  'worklet';
+  const values = new Float32Array(side * side * 3);
+  const levels = new Float32Array(256);
+  for (let byte = 0; byte < 256; byte++) levels[byte] = black + (byte / 255) * (1 - black);
+  return {
+    side,
+    values,
+    bits: new Int32Array(values.buffer),
+    levels: new Int32Array(levels.buffer),
+  };
+}
+
+/**
+ * Samples a region, nearest-neighbour, with black outside the picture. This is nearly all of the
+ * app's own work per frame, so each row is clipped first and the inner loop is bare integers.
+ */
+export function fillModelInput(input: ModelInput, picture: Picture, region: Region): void {
+  'worklet';
+  const { side, bits, levels } = input;
+  const { pixels, width, height, channels } = picture;
+  const step = (region.side / side) * FIXED_POINT_ONE;
+  // Never exactly 0, so that the clipping below can divide by them.
+  const stepX = Math.round(Math.cos(region.angle) * step) || 1;
+  const stepY = Math.round(Math.sin(region.angle) * step) || 1;
+  const half = (side - 1) / 2;
+  const lastX = width * FIXED_POINT_ONE - 1;
+  const lastY = height * FIXED_POINT_ONE - 1;
+
+  bits.fill(levels[0]);
+  for (let row = 0; row < side; row++) {
+    const rowX = Math.round(region.x * FIXED_POINT_ONE - half * stepX - (row - half) * stepY);
+    const rowY = Math.round(region.y * FIXED_POINT_ONE - half * stepY + (row - half) * stepX);
+    const enterX = ((stepX > 0 ? 0 : lastX) - rowX) / stepX;
+    const leaveX = ((stepX > 0 ? lastX : 0) - rowX) / stepX;
+    const enterY = ((stepY > 0 ? 0 : lastY) - rowY) / stepY;
+    const leaveY = ((stepY > 0 ? lastY : 0) - rowY) / stepY;
+    const first = Math.ceil(Math.max(0, enterX, enterY));
+    const last = Math.floor(Math.min(side - 1, leaveX, leaveY));
+    if (!(first <= last)) continue;
+
+    let x = (rowX + first * stepX) | 0;
+    let y = (rowY + first * stepY) | 0;
+    let to = ((row * side + first) * 3) | 0;
+    const end = ((row * side + last) * 3) | 0;
+    while (to <= end) {
+      const from = ((y >> 16) * width + (x >> 16)) * channels;
+      bits[to] = levels[pixels[from]];
+      bits[to + 1] = levels[pixels[from + 1]];
+      bits[to + 2] = levels[pixels[from + 2]];
+      to += 3;
+      x += stepX;
+      y += stepY;
+    }
+  }
+}

@@ -1,0 +1,28 @@
+import type { Landmark } from './landmarks';
+
+export const MAX_FPS = 15;
+
+// Frames arrive on the camera's own beat, so one that is a little early is still taken.
+const EARLY_MS = 8;
+const CAMERA_BEAT_MS = 34;
+
+export interface Pacer {
+  maxFps: number;
+  dueAt: number;
+}
+
+export function createPacer(maxFps: number): Pacer {
+  'worklet';
+  return { maxFps, dueAt: -Infinity };
+}
+
+/** Ask before scaling a frame: one that is not due should cost nothing. */
+export function isFrameDue(pacer: Pacer, ts: number): boolean {
+  'worklet';
+  return ts >= pacer.dueAt - EARLY_MS;
+}
+
+export function scheduleNextFrame(pacer: Pacer, ts: number, _landmarks: Landmark[]): void {
+  'worklet';
+  pacer.dueAt = (ts - pacer.dueAt < CAMERA_BEAT_MS ? pacer.dueAt : ts) + 1000 / pacer.maxFps;
+}
