@@ -1,3 +1,42 @@
-export interface Body {
+import type { Keypoint, LimbJoint, PoseFrame, Side, Size } from '@/features/pose/types';
+
+export const MIN_CONFIDENCE = 0.5;
+
+export const SIDES: Side[] = ['left', 'right'];
+
+/** The joints seen on one side of a body. */
+export type Limbs = Partial<Record<LimbJoint, Keypoint>>;
+
+export interface Body extends Record<Side, Limbs> {
   ts: number;
+}
+
+export function isSeen({ x, y, confidence }: Keypoint, size?: Size): boolean {
+  const inside = size ? x >= 0 && x <= size.width && y >= 0 && y <= size.height : true;
+  return confidence >= MIN_CONFIDENCE && Number.isFinite(x + y) && inside;
+}
+
+/** Keeps the limb joints that are seen, so that no counter can use one that is not. */
+export function readBody({ keypoints, ts, size }: PoseFrame): Body {
+  const body: Body = { ts, left: {}, right: {} };
+  for (const keypoint of keypoints) {
+    const [side, joint] = keypoint.name.split('_') as [Side, LimbJoint];
+    if (SIDES.includes(side) && isSeen(keypoint, size)) body[side][joint] = keypoint;
+  }
+  return body;
+}
+
+export function hasJoints<Joint extends LimbJoint>(
+  limbs: Limbs,
+  joints: readonly Joint[]
+): limbs is Limbs & Record<Joint, Keypoint> {
+  return joints.every((joint) => limbs[joint]);
+}
+
+/** The sides of the body on which all of these joints are seen. */
+export function sidesWith<Joint extends LimbJoint>(
+  body: Body,
+  joints: readonly Joint[]
+): (Limbs & Record<Joint, Keypoint>)[] {
+  return [body.left, body.right].filter((limbs) => hasJoints(limbs, joints));
 }

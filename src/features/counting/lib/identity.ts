@@ -1,0 +1,47 @@
+import type { LimbJoint } from '@/features/pose/types';
+
+import { type Body, sidesWith } from './body';
+import { centre, distance, mean, median } from './geometry';
+
+const BONES: [LimbJoint, LimbJoint][] = [
+  ['shoulder', 'hip'],
+  ['shoulder', 'elbow'],
+  ['elbow', 'wrist'],
+  ['hip', 'knee'],
+  ['knee', 'ankle'],
+];
+const STEADY_JOINTS: LimbJoint[] = ['shoulder', 'hip', 'knee', 'ankle'];
+
+// What one person can do between two frames. Distances are in lengths of their longest bone.
+const MAX_SHIFT = 0.8;
+const MAX_SHIFT_PER_SECOND = 3;
+const MAX_GROWTH = 1.35;
+const MAX_GROWTH_PER_SECOND = 0.3;
+// A longer gap would excuse any jump, and a user who is exercising stays near one spot.
+const MAX_EXCUSED_SECONDS = 0.25;
+
+function boneLengths(body: Body): number[] {
+  return BONES.map(([from, to]) =>
+    mean(sidesWith(body, [from, to]).map((limbs) => distance(limbs[from], limbs[to])))
+  );
+}
+
+function jointShifts(before: Body, now: Body): number[] {
+  const place = (body: Body, joint: LimbJoint) =>
+    centre(sidesWith(body, [joint]).map((limbs) => limbs[joint]));
+  return STEADY_JOINTS.map((joint) => distance(place(before, joint), place(now, joint))).filter(
+    Number.isFinite
+  );
+}
+
+/** False when the skeleton has jumped to another place or size, as it does to a passer-by. */
+export function isSamePerson(before: Body, now: Body): boolean {
+  const seconds = Math.min((now.ts - before.ts) / 1000, MAX_EXCUSED_SECONDS);
+  const [was, is] = [boneLengths(before), boneLengths(now)];
+  const growth = median(is.map((length, bone) => length / was[bone]).filter(Number.isFinite));
+  const shift = median(jointShifts(before, now)) / Math.max(...was.filter(Number.isFinite));
+  return (
+    shift <= MAX_SHIFT + MAX_SHIFT_PER_SECOND * seconds &&
+    Math.max(growth, 1 / growth) <= MAX_GROWTH + MAX_GROWTH_PER_SECOND * seconds
+  );
+}

@@ -1,0 +1,91 @@
+import { EXERCISE_RULES } from '@/features/counting/exercises';
+import { type Body, readBody, sidesWith } from '@/features/counting/lib/body';
+import { isSamePerson } from '@/features/counting/lib/identity';
+import type { Exercise } from '@/shared/exercises';
+
+import type { SessionMachine, SessionState } from '../types';
+import { createSight, STEADY_AFTER_MS } from './sight';
+
+export const COUNTDOWN_MS = 5000;
+export const GIVE_UP_AFTER_MS = 3 * 60 * 1000;
+const PLACED_AFTER_MS = 600;
+
+/** A recording has no countdown, so the video tool starts its sessions as 'active', at time 0. */
+export function createSession(
+  exercise: Exercise,
+  firstState: 'placing' | 'active' = 'placing'
+): SessionMachine {
+  const { joints, createCounter } = EXERCISE_RULES[exercise];
+  const counter = createCounter();
+  let state: SessionState = firstState;
+  let sight = createSight(0);
+  let clock = 0;
+  let enteredAt: number | null = null;
+  let lastFrameTs = -Infinity;
+  let user: Body | null = null;
+
+  function enter(next: SessionState): void {
+    state = next;
+    enteredAt = clock;
+    counter.interrupt();
+  }
+
+  function tick(now: number): void {
+    clock = Math.max(clock, now);
+    enteredAt ??= clock;
+    if (state === 'countdown' && sight.isLost(clock)) enter('placing');
+    if (state === 'countdown' && clock - enteredAt >= COUNTDOWN_MS) enter('active');
+    if (state === 'active' && sight.isLost(clock)) enter('lostSight');
+    const waiting = state === 'placing' || state === 'lostSight';
+    if (waiting && clock - enteredAt >= GIVE_UP_AFTER_MS) enter('finished');
+  }
+
+  function showsUser(body: Body): boolean {
+    if (sidesWith(body, joints).length === 0) return false;
+    if (!user || isSamePerson(user, body)) return true;
+    // Outside counting, whoever is there is the user, once they have stayed there.
+    if (state !== 'active') user = body;
+    return false;
+  }
+
+  return {
+    tick,
+    see(frame, now) {
+      tick(now);
+      if (state === 'paused' || state === 'finished' || !Number.isFinite(frame.ts)) return false;
+      // A restarted camera may begin its clock again, and by then counting has stopped.
+      const stale = state === 'active' ? frame.ts <= lastFrameTs : frame.ts === lastFrameTs;
+      if (stale) return false;
+      lastFrameTs = frame.ts;
+
+      const body = readBody(frame);
+      const seen = showsUser(body);
+      sight.note(seen, clock);
+      if (seen) user = body;
+      if (state === 'placing' && sight.steadyForMs() >= PLACED_AFTER_MS) enter('countdown');
+      if (state === 'lostSight' && sight.steadyForMs() >= STEADY_AFTER_MS) enter('active');
+      if (state === 'active' && seen) counter.update(body);
+      tick(now);
+      return seen;
+    },
+    pause() {
+      if (state !== 'finished') enter('paused');
+    },
+    resume(now) {
+      if (state !== 'paused') return;
+      tick(now);
+      sight = createSight(clock);
+      user = null;
+      enter('countdown');
+    },
+    finish: () => enter('finished'),
+    view: () => ({
+      ...counter.read(),
+      state,
+      countdown:
+        state === 'countdown'
+          ? Math.ceil((COUNTDOWN_MS - (clock - (enteredAt ?? clock))) / 1000)
+          : 0,
+    }),
+  };
+}

@@ -1,0 +1,46 @@
+export const LOST_AFTER_MS = 1500;
+export const STEADY_AFTER_MS = 300;
+
+/** Two good frames further apart than this say nothing about the time between them. */
+const MAX_FRAME_GAP_MS = 600;
+const RECOVERY_RATE = LOST_AFTER_MS / STEADY_AFTER_MS;
+
+export interface Sight {
+  note(seen: boolean, now: number): void;
+  isLost(now: number): boolean;
+  /** How long the user has been seen in every frame. */
+  steadyForMs(): number;
+}
+
+/**
+ * Time unseen adds up, and only runs of good frames pay it off. So a brief dropout is soon
+ * forgotten, while a stray good frame cannot hold off the banner.
+ */
+export function createSight(startedAt: number): Sight {
+  let lastSeenAt = startedAt;
+  let unseenMs = 0;
+  let steadySince: number | null = null;
+
+  return {
+    note(seen, now) {
+      if (!seen) {
+        steadySince = null;
+        return;
+      }
+      const gap = now - lastSeenAt;
+      if (steadySince !== null && gap <= MAX_FRAME_GAP_MS) {
+        unseenMs = Math.max(0, unseenMs - gap * RECOVERY_RATE);
+      } else {
+        unseenMs = Math.min(LOST_AFTER_MS, unseenMs + gap);
+        steadySince = now;
+      }
+      lastSeenAt = now;
+    },
+    isLost(now) {
+      const gap = now - lastSeenAt;
+      const nextFrameMayContinueRun = steadySince !== null && gap <= MAX_FRAME_GAP_MS;
+      return !nextFrameMayContinueRun && unseenMs + gap > LOST_AFTER_MS;
+    },
+    steadyForMs: () => (steadySince === null ? 0 : lastSeenAt - steadySince),
+  };
+}
