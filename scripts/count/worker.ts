@@ -1,0 +1,44 @@
+// A child process that counts one video at a time, so that a run uses every core.
+import { stat } from 'node:fs/promises';
+
+import { loadNodeModels } from './nodeModels';
+import { playSessions, type Tallies } from './playSessions';
+import { cachedMoments } from './poseCache';
+import { trackVideo } from './trackVideo';
+
+export interface Job {
+  path: string;
+  fps: number;
+  cache?: string;
+}
+
+export type Outcome = { tallies: Tallies } | { error: string };
+
+export type WorkerMessage = Outcome | 'second played';
+
+const models = loadNodeModels();
+const tell = (message: WorkerMessage) => process.send?.(message);
+
+async function count({ path, fps, cache }: Job): Promise<Tallies> {
+  const file = await stat(path).catch(() => null);
+  if (!file) throw new Error('there is no such file');
+  if (file.isDirectory()) throw new Error('it is a folder. Name the videos in it');
+  if (file.size === 0) throw new Error('it is empty');
+
+  const run = await models;
+  const track = () => trackVideo(path, fps, run);
+  let secondsPlayed = 0;
+  return playSessions(cache ? cachedMoments(cache, path, fps, track) : track(), (ts) => {
+    if (ts < (secondsPlayed + 1) * 1000) return;
+    secondsPlayed++;
+    tell('second played');
+  });
+}
+
+process.on('message', (job: Job) => {
+  count(job).then(
+    (tallies) => tell({ tallies }),
+    (error: Error) => tell({ error: error.message })
+  );
+});
+process.on('disconnect', () => process.exit());
