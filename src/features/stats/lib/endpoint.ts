@@ -1,0 +1,7 @@
+const HTTPS_OR_LOOPBACK = /^(https:\/\/[^/\s]|http:\/\/(127\.0\.0\.1|localhost)(:\d+)?(\/|$))/;
+
+/** Null when the build has no address, or one that would send statistics unencrypted. */
+export function statsEndpoint(): string | null {
+  const url = process.env.EXPO_PUBLIC_STATS_URL ?? '';
+  return HTTPS_OR_LOOPBACK.test(url) ? url : null;
+}

@@ -1,0 +1,1 @@
+export { localService as entitlementService } from './localService';
