@@ -10,9 +10,9 @@ export interface Region extends Point {
 const SIDE_OVER_REACH = 2.5;
 
 /** The square that letterboxes a whole picture. */
-export function wholePicture({ width, height }: Size, angle: number): Region {
+export function wholePicture({ width, height }: Size): Region {
   'worklet';
-  return { x: width / 2, y: height / 2, side: Math.max(width, height), angle };
+  return { x: width / 2, y: height / 2, side: Math.max(width, height), angle: 0 };
 }
 
 /** The square around a body, turned so that `crown`, a point past the head, is straight up. */

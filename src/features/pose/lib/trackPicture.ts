@@ -14,7 +14,7 @@ export async function trackPicture(
   ts: number,
   run: RunModel
 ): Promise<PackedPose> {
-  let call = beginFrame(tracker, picture);
+  let call = beginFrame(tracker, picture, ts);
   while (call) call = continueFrame(tracker, picture, call, await run(call.model, call.input));
-  return endFrame(tracker, picture, ts);
+  return endFrame(tracker, picture);
 }

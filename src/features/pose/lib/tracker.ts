@@ -1,4 +1,3 @@
-import { bodyEvidence } from './confidence';
 import { DETECTOR_SIDE, readDetection } from './detection';
 import { type Landmark, LANDMARKS_SIDE, readSighting } from './landmarks';
 import { createModelInput, fillModelInput, type ModelInput } from './modelInput';
@@ -6,12 +5,13 @@ import { createPacer, type Pacer, scheduleNextFrame } from './pacing';
 import { type PackedPose, packPose } from './packedPose';
 import type { Picture } from './picture';
 import { type Region, wholePicture } from './region';
+import { createTrack, followSighting, recentPlace, restartTrack, type Track } from './track';
 
 // Inference is synchronous on a phone and asynchronous elsewhere, so the pipeline is pure steps:
 //
-//   let call = beginFrame(tracker, picture);
+//   let call = beginFrame(tracker, picture, ts);
 //   while (call) call = continueFrame(tracker, picture, call, run(call.model, call.input));
-//   const pose = endFrame(tracker, picture, ts);
+//   const pose = endFrame(tracker, picture);
 
 export type ModelName = 'detector' | 'landmarks';
 
@@ -25,15 +25,9 @@ export interface ModelCall {
 export interface Tracker {
   inputs: Record<ModelName, ModelInput>;
   pacer: Pacer;
-  /** Where the body is expected in the next frame. */
-  region: Region | null;
-  weakFrames: number;
-  searchedThisFrame: boolean;
-  landmarks: Landmark[];
+  track: Track;
+  frame: { ts: number; searched: boolean; landmarks: Landmark[] };
 }
-
-const MIN_BODY_EVIDENCE = 0.5;
-const MAX_WEAK_FRAMES = 5;
 
 export function createTracker(maxFps: number): Tracker {
   'worklet';
@@ -43,10 +37,8 @@ export function createTracker(maxFps: number): Tracker {
       landmarks: createModelInput(LANDMARKS_SIDE, 0),
     },
     pacer: createPacer(maxFps),
-    region: null,
-    weakFrames: 0,
-    searchedThisFrame: false,
-    landmarks: [],
+    track: createTrack(),
+    frame: { ts: 0, searched: false, landmarks: [] },
   };
 }
 
@@ -63,19 +55,15 @@ function prepareCall(
 
 function search(tracker: Tracker, picture: Picture): ModelCall {
   'worklet';
-  tracker.region = null;
-  tracker.weakFrames = 0;
-  tracker.searchedThisFrame = true;
-  return prepareCall(tracker, picture, 'detector', wholePicture(picture, 0));
+  tracker.frame.searched = true;
+  return prepareCall(tracker, picture, 'detector', wholePicture(picture));
 }
 
-export function beginFrame(tracker: Tracker, picture: Picture): ModelCall | null {
+export function beginFrame(tracker: Tracker, picture: Picture, ts: number): ModelCall | null {
   'worklet';
-  tracker.landmarks = [];
-  tracker.searchedThisFrame = false;
-  return tracker.region
-    ? prepareCall(tracker, picture, 'landmarks', tracker.region)
-    : search(tracker, picture);
+  tracker.frame = { ts, searched: false, landmarks: [] };
+  const region = tracker.track.region ?? recentPlace(tracker.track, ts);
+  return region ? prepareCall(tracker, picture, 'landmarks', region) : search(tracker, picture);
 }
 
 /** Takes a call's outputs, in the model's order. The landmark model's mask is never read. */
@@ -86,21 +74,19 @@ export function continueFrame(
   outputs: Float32Array[]
 ): ModelCall | null {
   'worklet';
+  const { track, frame } = tracker;
   if (call.model === 'detector') {
     const found = readDetection(outputs, call.region);
+    if (found) restartTrack(track);
     return found && prepareCall(tracker, picture, 'landmarks', found);
   }
-  const sighting = readSighting(outputs, call.region);
-  if (!sighting) return tracker.searchedThisFrame ? null : search(tracker, picture);
-  const weak = bodyEvidence(sighting.landmarks) < MIN_BODY_EVIDENCE;
-  tracker.weakFrames = weak ? tracker.weakFrames + 1 : 0;
-  tracker.region = tracker.weakFrames < MAX_WEAK_FRAMES ? sighting.region : null;
-  tracker.landmarks = sighting.landmarks;
-  return null;
+  frame.landmarks = followSighting(track, readSighting(outputs, call.region), frame.ts);
+  const lost = frame.landmarks.length === 0 && !track.region;
+  return lost && !frame.searched ? search(tracker, picture) : null;
 }
 
-export function endFrame(tracker: Tracker, picture: Picture, ts: number): PackedPose {
+export function endFrame({ pacer, frame }: Tracker, picture: Picture): PackedPose {
   'worklet';
-  scheduleNextFrame(tracker.pacer, ts, tracker.landmarks);
-  return packPose(ts, picture, tracker.landmarks);
+  scheduleNextFrame(pacer, frame.ts, frame.landmarks);
+  return packPose(frame.ts, picture, frame.landmarks);
 }
