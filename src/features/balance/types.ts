@@ -23,7 +23,11 @@ export interface ActiveUnlock {
   id: string;
   minutesSpent: number;
   startedAt: string;
+  /** By the wall clock as it was set at the last check. */
   endsAt: string;
+  /** The time that was left at the last check, and the phone's uptime then. */
+  remainingMs: number;
+  uptimeMs: number;
 }
 
 export interface UnlockEntry {

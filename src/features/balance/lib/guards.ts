@@ -53,6 +53,6 @@ export const isLedger = shape<Ledger>({
   updatedAt: orNull(isIsoTime),
   openSession: orNull(shape<OpenSession>({ ...sessionFields, savedAt: isIsoTime })),
   lastDeposit: orNull(isSessionEntry),
-  unlock: orNull(shape<ActiveUnlock>(unlockFields)),
+  unlock: orNull(shape<ActiveUnlock>({ ...unlockFields, remainingMs: isCount, uptimeMs: isCount })),
   unfiled: isHistoryEntries,
 });

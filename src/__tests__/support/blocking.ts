@@ -1,0 +1,44 @@
+import { act } from 'expo-router/testing-library';
+
+import { pass } from './app';
+import { countSelection, decodeSelection, encodeSelection, fakeScreenTime } from './fakeScreenTime';
+import { fakeStorage } from './fakeStorage';
+
+export function seedSelection(items) {
+  const { applicationCount, categoryCount, webDomainCount } = countSelection(items);
+  fakeStorage.put('selection', {
+    current: {
+      id: 'seeded',
+      tokens: encodeSelection(items),
+      appCount: applicationCount,
+      categoryCount,
+      websiteCount: webDomainCount,
+      updatedAt: '2027-01-01T10:00:00.000Z',
+      voided: false,
+    },
+    pending: null,
+  });
+}
+
+/** What is ticked when the open picker appears. */
+export function tickedInSystemPicker() {
+  const token = fakeScreenTime.picker.familyActivitySelection;
+  return token ? decodeSelection(token) : [];
+}
+
+/** Answers the open picker as iOS may: the last event comes after the dismissal. No items cancels. */
+export async function pickInSystemPicker(items = tickedInSystemPicker()) {
+  const report = (ticked) =>
+    fakeScreenTime.picker.onSelectionChange({
+      nativeEvent: {
+        familyActivitySelection: ticked.length > 0 ? encodeSelection(ticked) : null,
+        ...countSelection(ticked),
+      },
+    });
+  act(() => report(tickedInSystemPicker()));
+  act(() => fakeScreenTime.picker.onDismissRequest({ nativeEvent: {} }));
+  await pass(100);
+  act(() => report(items));
+  await pass(400);
+  await pass();
+}

@@ -1,0 +1,1 @@
+export { SpendSheet as default } from '@/features/blocking/SpendSheet';

@@ -1,0 +1,44 @@
+import { openSettings } from 'expo-linking';
+
+import { Button } from '@/shared/ui/Button';
+import { Notice } from '@/shared/ui/Notice';
+
+import { useAttempt } from '../hooks/useAttempt';
+import { requestScreenTimeAccess, useScreenTimeAccess } from '../shield';
+
+interface Props {
+  onGranted?: () => void;
+}
+
+/** Says why nothing can be blocked, and what to do about it. Nothing while access is in order. */
+export function AccessNotice({ onGranted }: Props) {
+  const access = useScreenTimeAccess();
+  const { run, busy } = useAttempt();
+
+  if (access === 'unsupported') {
+    return (
+      <Notice
+        icon="information-outline"
+        title="Balance only on this phone"
+        message="Blocking needs the iPhone's Screen Time. Android gives ordinary apps no way to shield other apps, so here you can earn minutes and keep them."
+      />
+    );
+  }
+  if (access !== 'denied' && access !== 'notAsked') return null;
+
+  async function ask() {
+    if ((await requestScreenTimeAccess()) === 'approved') onGranted?.();
+  }
+
+  return (
+    <Notice
+      tone="fault"
+      icon="shield-off"
+      title="Blocking is off"
+      message="Earned Time has no Screen Time access, so it can only hold your balance. Allowing it also keeps this phone's date and time automatic."
+    >
+      <Button label="Allow Screen Time" kind="secondary" busy={busy} onPress={() => run(ask)} />
+      <Button label="Open Settings" kind="plain" onPress={() => void openSettings()} />
+    </Notice>
+  );
+}

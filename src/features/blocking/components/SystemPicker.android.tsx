@@ -1,0 +1,4 @@
+/** Android has no Screen Time, so the App Picker never offers this. */
+export function SystemPicker() {
+  return null;
+}

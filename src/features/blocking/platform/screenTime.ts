@@ -1,0 +1,78 @@
+import { nativeClock } from '@modules/clock';
+import * as DeviceActivity from 'react-native-device-activity';
+
+import type { ScreenTime, ShieldNote } from '../types';
+import { cancelRelock, scheduledRelockMs, scheduleRelock, SELECTION_ID } from './monitors';
+import { SHIELD_ACTIONS, SHIELD_LOOK } from './shieldLook';
+
+const NOTE_KEY = 'earnedTimeNote';
+const SELECTIONS_KEY = 'familyActivitySelectionIds';
+
+const ACCESS_BY_STATUS = {
+  [DeviceActivity.AuthorizationStatus.notDetermined]: 'notAsked',
+  [DeviceActivity.AuthorizationStatus.denied]: 'denied',
+  [DeviceActivity.AuthorizationStatus.approved]: 'approved',
+} as const;
+
+export const screenTime: ScreenTime = {
+  async readAccess() {
+    if (!DeviceActivity.isAvailable()) return 'unsupported';
+    // At every launch the status reads "not determined" for a moment.
+    return ACCESS_BY_STATUS[await DeviceActivity.pollAuthorizationStatus()];
+  },
+
+  // iOS reports a refusal as an error. The status says what the answer was.
+  requestAccess: () => DeviceActivity.requestAuthorization('individual').catch(() => undefined),
+
+  hasMoreThan(tokens, otherTokens) {
+    const extra = DeviceActivity.difference(
+      { activitySelectionToken: tokens },
+      { activitySelectionToken: otherTokens }
+    );
+    // Here the native side spells one count differently from the library's types.
+    const { webdomainCount } = extra as unknown as { webdomainCount: number };
+    return Boolean(extra?.applicationCount || extra?.categoryCount || webdomainCount);
+  },
+
+  setSelection(tokens) {
+    if (tokens === null) {
+      DeviceActivity.userDefaultsRemove(SELECTIONS_KEY);
+    } else {
+      DeviceActivity.updateShield(SHIELD_LOOK, SHIELD_ACTIONS);
+      DeviceActivity.setFamilyActivitySelectionId({
+        id: SELECTION_ID,
+        familyActivitySelection: tokens,
+      });
+    }
+    // Schedules follow the wall clock, so setting it back would postpone a relock.
+    nativeClock.requireAutomaticTime(tokens !== null);
+  },
+
+  raiseShield() {
+    const selection = { activitySelectionId: SELECTION_ID };
+    // Blocking only adds. Dropping the leftovers first leaves no gap for what stays blocked.
+    const leftovers = DeviceActivity.difference({ currentBlocklist: true }, selection);
+    if (leftovers?.familyActivitySelection) {
+      DeviceActivity.unblockSelection({
+        activitySelectionToken: leftovers.familyActivitySelection,
+      });
+    }
+    DeviceActivity.blockSelection(selection);
+  },
+
+  liftShield: () => DeviceActivity.resetBlocks(),
+  isShieldUp: DeviceActivity.isShieldActive,
+  scheduleRelock,
+  scheduledRelockMs,
+  cancelRelock,
+  readNote: () => DeviceActivity.userDefaultsGet<ShieldNote>(NOTE_KEY) ?? null,
+  writeNote: (note) => DeviceActivity.userDefaultsSet(NOTE_KEY, note),
+
+  reset() {
+    DeviceActivity.userDefaultsClear();
+    DeviceActivity.stopMonitoring();
+    DeviceActivity.resetBlocks();
+    DeviceActivity.clearAllManagedSettingsStoreSettings();
+    nativeClock.requireAutomaticTime(false);
+  },
+};

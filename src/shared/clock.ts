@@ -1,0 +1,7 @@
+/**
+ * A clock that the user cannot set. On an iPhone it starts at boot and runs through sleep.
+ * Elsewhere it starts with the app, so a restart looks like a reboot.
+ */
+export function uptimeMs(): number {
+  return Math.round(performance.now());
+}
