@@ -1,0 +1,129 @@
+// Moves that no demo performs: what must not count, and what only just should.
+import { moveInto, pose, repeat } from '@/features/pose/scripted/moves';
+import {
+  FEET_BEHIND,
+  onFeet,
+  RESTING_HEIGHT,
+  squatting,
+  STANDING,
+} from '@/features/pose/scripted/postures';
+import { BONES, both, LEG, shouldersOf } from '@/features/pose/scripted/skeleton';
+import { ease, hinge, minus, plus, point, radians } from '@/features/pose/scripted/vectors';
+
+const LYING_HEIGHT = 0.1;
+
+/** Folds at the hips by `lean` degrees, on straight legs that tip back to keep the balance. */
+export function bow({ lean = 80, ...tempo } = {}) {
+  const bowing = (degrees) => {
+    const tip = radians(degrees / 7);
+    return onFeet(plus(STANDING.ankles.left, point(-Math.sin(tip), Math.cos(tip)), LEG), degrees);
+  };
+  return repeat(bowing, { from: 0, bottom: lean, top: 0 }, tempo);
+}
+
+function flight(height) {
+  return {
+    ms: 2000 * Math.sqrt((2 * height) / 9.81),
+    at: (share, { place }) => ({
+      posture: STANDING,
+      place: { ...place, y: 4 * height * share * (1 - share) },
+    }),
+  };
+}
+
+/** Jumps `height` metres out of a dip of `dip` thigh lengths, and lands into one of `landing`. */
+function jumps({ reps, height, dip, landing, dipMs }) {
+  return Array.from({ length: reps }, () => [
+    moveInto(squatting(dip), dipMs),
+    moveInto(STANDING, dipMs / 2),
+    flight(height),
+    moveInto(squatting(landing), 120),
+    moveInto(STANDING, 200),
+  ]);
+}
+
+export const hop = ({ reps = 1, height = 0.15, dip = 0.1 } = {}) =>
+  jumps({ reps, height, dip, landing: dip, dipMs: 200 });
+
+export const jumpSquat = ({ reps = 1, height = 0.25, depth = 0.8, landing = 0.15 } = {}) =>
+  jumps({ reps, height, dip: depth, landing, dipMs: 700 });
+
+const direction = (degreesFromDown) =>
+  point(Math.sin(radians(degreesFromDown)), -Math.cos(radians(degreesFromDown)));
+
+function standingWithArms(upperArmDegrees, forearmDegrees, flare = 0) {
+  const elbow = plus(shouldersOf(STANDING), direction(upperArmDegrees), BONES.upperArm);
+  return {
+    ...STANDING,
+    wrists: both(plus(elbow, direction(forearmDegrees), BONES.forearm)),
+    flare,
+  };
+}
+
+export function curl(tempo = {}) {
+  const curling = (elbow) => standingWithArms(0, 180 - elbow);
+  return repeat(curling, { from: 170, bottom: 45, top: 170 }, tempo);
+}
+
+export function overheadPress(tempo = {}) {
+  const pressing = (elbow) => standingWithArms(elbow, 180, 45);
+  return repeat(pressing, { from: 170, bottom: 55, top: 170 }, tempo);
+}
+
+const LYING = {
+  hips: point(FEET_BEHIND.x + LEG, LYING_HEIGHT),
+  lean: 90,
+  ankles: both(FEET_BEHIND),
+  flare: 0,
+};
+
+/** Face down, with the arms by the sides or, as before a pushup, the hands by the chest. */
+export function lieFlat(ms, { hands = 'sides' } = {}) {
+  const reach = hands === 'sides' ? point(-0.55, -0.06) : point(-0.15, -0.06);
+  return pose({ ...LYING, wrists: both(plus(shouldersOf(LYING), reach)) }, ms);
+}
+
+/** The chest up on the forearms, with the hips and legs on the floor. */
+export function liePropped(ms) {
+  const rise = RESTING_HEIGHT + BONES.upperArm - LYING_HEIGHT;
+  const trunk = { ...LYING, lean: Math.acos(rise / BONES.trunk) / radians(1) };
+  const wrists = both(plus(shouldersOf(trunk), point(BONES.forearm, -BONES.upperArm)));
+  return pose({ ...trunk, wrists }, ms);
+}
+
+export function allFours(ms) {
+  const knees = point(-0.1, RESTING_HEIGHT);
+  const hips = plus(knees, point(0, BONES.thigh));
+  const hands = point(0.4, RESTING_HEIGHT);
+  const trunk = minus(hinge(hips, hands, [BONES.trunk, 0.555]), hips);
+  const lean = Math.atan2(trunk.x, trunk.y) / radians(1);
+  const ankles = both(plus(knees, point(-BONES.shin, 0)));
+  return pose({ hips, lean, ankles, wrists: both(hands), flare: 0 }, ms);
+}
+
+/** Stands swaying, softening the knees and moving each hand, on beats that never line up. */
+export function fidget(ms) {
+  return {
+    ms,
+    at(share) {
+      const wave = (periodMs) => Math.sin((2 * Math.PI * share * ms) / periodMs);
+      const sway = point(0.04 * wave(3100), -0.04 * wave(4700) ** 2, 0.05 * wave(2300));
+      const body = onFeet(plus(STANDING.hips, sway), 6 * wave(3700));
+      const hand = (periodMs) => plus(body.wrists.left, point(0.25, 0.4), wave(periodMs) ** 2);
+      return { posture: { ...body, wrists: { left: hand(5300), right: hand(6700) } } };
+    },
+  };
+}
+
+/** Adds to the camera's `pitch`, `pan`, `height` or `distance`, and leaves it there. */
+export function nudgePhone(changes, ms = 300) {
+  return {
+    ms,
+    at: (share, { camera }) => ({
+      camera: Object.entries(changes).reduce(
+        (moved, [key, change]) => ({ ...moved, [key]: camera[key] + change * ease(share) }),
+        camera
+      ),
+    }),
+  };
+}
