@@ -57,3 +57,9 @@ export interface PoseSourceProps {
 
 /** Fills its parent with the whole picture, letterboxed, and emits a pose for each frame. */
 export type PoseSource = ComponentType<PoseSourceProps>;
+
+export interface CameraPermission {
+  status: 'granted' | 'denied' | 'undetermined';
+  /** Shows the system's prompt where it still can. True when the camera may be used. */
+  request(): Promise<boolean>;
+}

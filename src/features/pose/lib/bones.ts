@@ -1,0 +1,18 @@
+import type { KeypointName } from '../types';
+
+type Bone = [KeypointName, KeypointName];
+
+const SIDES = ['left', 'right'] as const;
+
+export const TRUNK_BONES: Bone[] = [
+  ['left_shoulder', 'right_shoulder'],
+  ['left_hip', 'right_hip'],
+  ...SIDES.map((side): Bone => [`${side}_shoulder`, `${side}_hip`]),
+];
+
+export const LIMB_BONES: Bone[] = SIDES.flatMap((side): Bone[] => [
+  [`${side}_shoulder`, `${side}_elbow`],
+  [`${side}_elbow`, `${side}_wrist`],
+  [`${side}_hip`, `${side}_knee`],
+  [`${side}_knee`, `${side}_ankle`],
+]);

@@ -1,0 +1,56 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera,
+  type CameraDevice,
+  type CameraRuntimeError,
+  type Orientation,
+  useCameraDevice,
+  useCameraFormat,
+} from 'react-native-vision-camera';
+
+import type { PoseSource, PoseSourceProps, SourceFault } from '../types';
+import { usePoseProcessor } from './phone/usePoseProcessor';
+
+/** 4:3 uses the whole sensor, and anything larger would only be scaled down. */
+const FORMAT = [{ videoResolution: { width: 640, height: 480 } }, { fps: 30 }];
+
+const FAULTS: Partial<Record<CameraRuntimeError['code'], SourceFault>> = {
+  'permission/camera-permission-denied': 'permission',
+  'system/camera-is-restricted': 'permission',
+  'device/camera-already-in-use': 'interrupted',
+  'system/max-cameras-in-use': 'interrupted',
+  'system/do-not-disturb-bug': 'interrupted',
+};
+
+function FrontCamera({ device, ...props }: PoseSourceProps & { device: CameraDevice }) {
+  const [screen, setScreen] = useState<Orientation>('portrait');
+  const format = useCameraFormat(device, FORMAT);
+  const frameProcessor = usePoseProcessor(device, screen, props);
+  return (
+    <Camera
+      style={StyleSheet.absoluteFill}
+      device={device}
+      format={format}
+      isActive={props.active}
+      resizeMode="contain"
+      // The resize plugin reads only plain 8-bit frames.
+      pixelFormat="yuv"
+      enableBufferCompression={false}
+      videoHdr={false}
+      outputOrientation="preview"
+      frameProcessor={frameProcessor}
+      onPreviewOrientationChanged={setScreen}
+      onError={({ code }) => props.onFault(FAULTS[code] ?? 'camera')}
+    />
+  );
+}
+
+export const CameraPoseSource: PoseSource = (props) => {
+  const device = useCameraDevice('front');
+  const onFault = useEffectEvent(props.onFault);
+  useEffect(() => {
+    if (!device) onFault('camera');
+  }, [device]);
+  return device ? <FrontCamera {...props} device={device} /> : null;
+};

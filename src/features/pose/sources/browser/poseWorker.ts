@@ -1,0 +1,38 @@
+import { loadLiteRt } from '@litertjs/core';
+
+import { compileModels } from '../../lib/liteRtModels';
+import { MAX_FPS } from '../../lib/pacing';
+import { type Picture, pictureSizeFor } from '../../lib/picture';
+import { createTracker } from '../../lib/tracker';
+import { type RunModel, trackPicture } from '../../lib/trackPicture';
+import type { WorkerReply, WorkerRequest } from './messages';
+
+const canvas = new OffscreenCanvas(1, 1);
+const context = canvas.getContext('2d', { willReadFrequently: true })!;
+let tracker = createTracker(MAX_FPS);
+let run: RunModel;
+
+function toPicture(bitmap: ImageBitmap): Picture {
+  const { width, height } = Object.assign(canvas, pictureSizeFor(bitmap));
+  context.imageSmoothingQuality = 'medium';
+  context.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  return { pixels: context.getImageData(0, 0, width, height).data, width, height, channels: 4 };
+}
+
+async function answer(request: WorkerRequest): Promise<WorkerReply> {
+  if (request.type === 'load') {
+    const locateFile = (file: string) => request.wasmFolder + file;
+    Object.assign(self, { Module: { locateFile, printErr() {} } });
+    await loadLiteRt(request.wasmFolder);
+    run = await compileModels(request.models);
+    return {};
+  }
+  if (request.isFirst) tracker = createTracker(MAX_FPS);
+  const pose = await trackPicture(tracker, toPicture(request.bitmap), request.ts, run);
+  return { examined: { pose, pacer: tracker.pacer } };
+}
+
+self.onmessage = async ({ data }: MessageEvent<WorkerRequest>) => {
+  self.postMessage(await answer(data).catch((): WorkerReply => ({ failed: true })));
+};

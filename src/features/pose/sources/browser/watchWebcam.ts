@@ -1,0 +1,53 @@
+import { createPacer, isFrameDue, MAX_FPS } from '../../lib/pacing';
+import { unpackPose } from '../../lib/packedPose';
+import type { PoseSourceProps } from '../../types';
+import { loadExaminer } from './examiner';
+import { closeWebcam, isRefusal, openWebcam } from './webcam';
+
+type Listeners = Pick<PoseSourceProps, 'onFrame' | 'onFault'>;
+
+const nextVideoFrame = (video: HTMLVideoElement) =>
+  new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+
+/** Waits for a new frame only after the last is done, so a slow model drops frames. */
+async function examineFrames(
+  video: HTMLVideoElement,
+  onFrame: Listeners['onFrame'],
+  stopped: AbortSignal
+): Promise<void> {
+  const examine = await loadExaminer();
+  let pacer = createPacer(MAX_FPS);
+  let isFirst = true;
+  while (!stopped.aborted) {
+    await nextVideoFrame(video);
+    const ts = performance.now();
+    if (stopped.aborted || !isFrameDue(pacer, ts)) continue;
+    const examined = await examine(await createImageBitmap(video), ts, isFirst);
+    if (!stopped.aborted) onFrame({ ...unpackPose(examined.pose), previewFlipped: true });
+    pacer = examined.pacer;
+    isFirst = false;
+  }
+}
+
+/** Plays the webcam in `video` and reports its poses, until the returned function is called. */
+export function watchWebcam(video: HTMLVideoElement, listeners: Listeners): () => void {
+  const watching = new AbortController();
+  const stopped = watching.signal;
+  const report: Listeners['onFault'] = (fault) => {
+    if (!stopped.aborted) listeners.onFault(fault);
+  };
+
+  function play(stream: MediaStream): void {
+    if (stopped.aborted) return closeWebcam(stream);
+    stopped.addEventListener('abort', () => closeWebcam(stream));
+    const [track] = stream.getVideoTracks();
+    track.onmute = () => report('interrupted');
+    // Whether it was unplugged or its permission was taken away shows when it is opened again.
+    track.onended = () => report('camera');
+    video.srcObject = stream;
+  }
+
+  openWebcam().then(play, (error) => report(isRefusal(error) ? 'permission' : 'camera'));
+  examineFrames(video, listeners.onFrame, stopped).catch(() => report('model'));
+  return () => watching.abort();
+}

@@ -1,0 +1,63 @@
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import {
+  type CameraDevice,
+  type Orientation,
+  type ReadonlyFrameProcessor,
+  useFrameProcessor,
+} from 'react-native-vision-camera';
+import { useRunOnJS } from 'react-native-worklets-core';
+import { useResizePlugin } from 'vision-camera-resize-plugin';
+
+import { type PackedPose, unpackPose } from '../../lib/packedPose';
+import type { PoseSourceProps, SourceFault } from '../../types';
+import { createFrameHandler } from './frameHandler';
+import { type BoxedModels, loadModels } from './models';
+import { turnOf } from './orientation';
+
+const NANOSECONDS_PER_MS = 1e6;
+
+function ignoreFrame(): void {
+  'worklet';
+}
+
+/**
+ * An Android frame's orientation includes whatever turn the screen had when the camera started, so
+ * the sensor's is used instead. That one is reported the other way round.
+ */
+function platformFacts(sensor: Orientation) {
+  return Platform.OS === 'android'
+    ? { ticksPerMs: NANOSECONDS_PER_MS, sensorTurn: (360 - turnOf(sensor)) % 360 }
+    : { ticksPerMs: 1, sensorTurn: null };
+}
+
+export function usePoseProcessor(
+  { sensorOrientation }: CameraDevice,
+  screen: Orientation,
+  props: PoseSourceProps
+): ReadonlyFrameProcessor {
+  // A new listener must not make a new worklet, which would forget where the body is.
+  const latest = useRef(props);
+  useLayoutEffect(() => {
+    latest.current = props;
+  });
+  const onFault = useRunOnJS((fault: SourceFault) => latest.current.onFault(fault), []);
+  const onPose = useRunOnJS((pose: PackedPose, isMirrored: boolean) => {
+    const { active, onFrame } = latest.current;
+    // The preview is always a mirror, and only an iPhone's frames are.
+    if (active) onFrame({ ...unpackPose(pose), previewFlipped: !isMirrored });
+  }, []);
+
+  const [models, setModels] = useState<BoxedModels | null>(null);
+  useEffect(() => {
+    loadModels().then(setModels, () => latest.current.onFault('model'));
+  }, []);
+
+  const { resize } = useResizePlugin();
+  const handleFrame = useMemo(() => {
+    if (!models) return ignoreFrame;
+    const facts = { ...platformFacts(sensorOrientation), screenTurn: turnOf(screen) };
+    return createFrameHandler({ ...facts, models, resize, onPose, onFault });
+  }, [models, resize, sensorOrientation, screen, onPose, onFault]);
+  return useFrameProcessor(handleFrame, [handleFrame]);
+}
