@@ -1,0 +1,68 @@
+import { create } from 'zustand';
+
+import { depositSession, saveProgress } from '@/features/balance/deposits';
+import type { OpenSession } from '@/features/balance/types';
+import { createQueue } from '@/shared/queue';
+
+export const RETRY_AFTER_MS = 10_000;
+
+export interface FinishedSession extends OpenSession {
+  /** True when it ended by itself, with nobody in sight. */
+  unattended: boolean;
+}
+
+interface Banking {
+  /** The session that finished last, for the Summary. */
+  finished: FinishedSession | null;
+  /** Finished sessions that are not in the balance yet, oldest first. */
+  unpaid: OpenSession[];
+  /** Why the last write failed. Null once one succeeds. */
+  failure: string | null;
+}
+
+export const useBanking = create<Banking>(() => ({ finished: null, unpaid: [], failure: null }));
+
+const inOrder = createQueue();
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+/**
+ * The ledger only remembers its last deposit, so an older session must be paid before anything of
+ * a newer one is written. Otherwise a late retry could pay it twice.
+ */
+function writeAfter(sessions: OpenSession[], write?: () => Promise<void>): Promise<void> {
+  return inOrder(async () => {
+    clearTimeout(retryTimer);
+    try {
+      for (const session of sessions) {
+        if (!useBanking.getState().unpaid.includes(session)) continue;
+        await depositSession(session);
+        useBanking.setState(({ unpaid }) => ({ unpaid: unpaid.filter((it) => it !== session) }));
+      }
+      await write?.();
+      useBanking.setState({ failure: null });
+    } catch (error) {
+      useBanking.setState({ failure: (error as Error).message });
+      if (useBanking.getState().unpaid.length > 0) {
+        retryTimer = setTimeout(payUnpaid, RETRY_AFTER_MS);
+      }
+    }
+  });
+}
+
+/** Never rejects: a failure shows in the store, and is tried again until it succeeds. */
+export function payUnpaid(): Promise<void> {
+  return writeAfter(useBanking.getState().unpaid);
+}
+
+export function saveRep(session: OpenSession): Promise<void> {
+  return writeAfter(useBanking.getState().unpaid, () => saveProgress(session));
+}
+
+export function bankSession(session: OpenSession, unattended: boolean): Promise<void> {
+  useBanking.setState(({ unpaid }) => ({
+    finished: { ...session, unattended },
+    unpaid: session.reps > 0 ? [...unpaid, session] : unpaid,
+    failure: null,
+  }));
+  return payUnpaid();
+}

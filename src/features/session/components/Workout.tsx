@@ -1,0 +1,56 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { Stack } from 'expo-router';
+import { StatusBar, View } from 'react-native';
+
+import type { PoseSource } from '@/features/pose/types';
+import type { Exercise } from '@/shared/exercises';
+import { darkColors } from '@/theme/colors';
+import { FixedColors } from '@/theme/useColors';
+
+import { useLiveSession } from '../hooks/useLiveSession';
+import { useScene } from '../hooks/useScene';
+import type { LiveSession } from '../liveSession';
+import { CameraStage } from './CameraStage';
+import { SessionOverlay } from './SessionOverlay';
+
+const GROUND = { flex: 1, backgroundColor: darkColors.background };
+// A phone that is being propped up gets brushed along its edge, which must not end the session.
+const SCREEN_OPTIONS = {
+  orientation: 'default',
+  gestureEnabled: false,
+  contentStyle: GROUND,
+} as const;
+
+function StayAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** What the session asks of the phone while it runs, and gives back when it stops. */
+function WhileRunning({ session }: { session: LiveSession }) {
+  if (useScene(session, ({ status }) => status.kind === 'stopped')) return null;
+  return (
+    <>
+      <StayAwake />
+      <StatusBar hidden barStyle="light-content" />
+    </>
+  );
+}
+
+export function Workout({ exercise, Source }: { exercise: Exercise; Source: PoseSource }) {
+  const session = useLiveSession(exercise);
+  return (
+    <FixedColors value={darkColors}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <View style={GROUND}>
+        {session && (
+          <>
+            <WhileRunning session={session} />
+            <CameraStage session={session} Source={Source} />
+            <SessionOverlay session={session} />
+          </>
+        )}
+      </View>
+    </FixedColors>
+  );
+}

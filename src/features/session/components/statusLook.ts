@@ -1,0 +1,38 @@
+import type { IconName } from '@/shared/ui/Icon';
+import type { Tone } from '@/theme/colors';
+
+import type { Cause } from '../lib/guide';
+import type { StatusKind } from '../lib/status';
+
+interface Look {
+  symbol: IconName;
+  border: Tone;
+  fill: Tone;
+  ink: Tone;
+}
+
+const WAITING = { border: 'text', fill: 'text', ink: 'background' } as const;
+
+export const STATUS_LOOKS: Record<StatusKind, Look> = {
+  starting: { symbol: 'camera', border: 'muted', fill: 'raised', ink: 'text' },
+  stopped: { symbol: 'pause', border: 'muted', fill: 'raised', ink: 'text' },
+  placing: { ...WAITING, symbol: 'account-search' },
+  countdown: { ...WAITING, symbol: 'timer-sand' },
+  counting: { symbol: 'check-circle', border: 'accent', fill: 'accent', ink: 'onAccent' },
+  hint: { ...WAITING, symbol: 'alert-circle', border: 'accent' },
+  lost: { symbol: 'eye-off', border: 'warning', fill: 'warning', ink: 'onWarning' },
+  fault: { symbol: 'camera-off', border: 'fault', fill: 'fault', ink: 'onFault' },
+};
+
+export const CAUSE_SYMBOLS: Record<Cause, IconName | null> = {
+  left: 'arrow-left-bold',
+  right: 'arrow-right-bold',
+  tiltUp: 'arrow-up-bold',
+  tiltDown: 'arrow-down-bold',
+  sideways: 'phone-rotate-landscape',
+  back: 'arrow-collapse-all',
+  closer: 'arrow-expand-all',
+  dark: 'lightbulb-on',
+  faint: 'lightbulb-on',
+  hidden: null,
+};

@@ -1,0 +1,42 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { clamp } from '@/features/counting/lib/geometry';
+import { space } from '@/theme/spacing';
+
+/** The sizes in the Session screen's components are for a window of this size. */
+const DRAWN_FOR = { short: 390, long: 780 };
+const BORDER_WIDTH = 10;
+const PANEL_SHARE_IN_LANDSCAPE = 0.38;
+
+export interface SessionLayout {
+  landscape: boolean;
+  scale: number;
+  borderWidth: number;
+  /** Clear of the border, the notch and the system's bars. */
+  padding: Record<`padding${'Top' | 'Right' | 'Bottom' | 'Left'}`, number>;
+  panelWidth: number;
+}
+
+export function useSessionLayout(): SessionLayout {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const landscape = width > height;
+  const [short, long] = landscape ? [height, width] : [width, height];
+  const scale = clamp(Math.min(short / DRAWN_FOR.short, long / DRAWN_FOR.long), 0.7, 1.6);
+  const borderWidth = Math.round(BORDER_WIDTH * scale);
+  const clear = (inset: number) => Math.max(inset, borderWidth + space.sm);
+  const inner = width - clear(insets.left) - clear(insets.right);
+  return {
+    landscape,
+    scale,
+    borderWidth,
+    padding: {
+      paddingTop: clear(insets.top),
+      paddingRight: clear(insets.right),
+      paddingBottom: clear(insets.bottom),
+      paddingLeft: clear(insets.left),
+    },
+    panelWidth: landscape ? Math.round(inner * PANEL_SHARE_IN_LANDSCAPE) : inner,
+  };
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+
+import { rates } from '@/features/balance/rates';
+import type { OpenSession } from '@/features/balance/types';
+import type { PoseSourceProps } from '@/features/pose/types';
+import { uptimeMs } from '@/shared/clock';
+import type { Exercise } from '@/shared/exercises';
+import { preferences } from '@/shared/preferences';
+
+import { bankSession, saveRep } from './banking';
+import { cuePlayer } from './cues/player';
+import { createCoach, type Scene } from './lib/coach';
+import { cueBetween } from './lib/cues';
+
+const TICK_MS = 100;
+
+export interface LiveSession extends Pick<PoseSourceProps, 'exercise' | 'onFrame' | 'onFault'> {
+  /** The rate as it stood when the session began. */
+  rateTenths: number;
+  /** Changes with every frame: select from it only what is shown. */
+  scene: StoreApi<Scene>;
+  /** Deposits what was earned. Only the first call does anything. */
+  finish(): void;
+}
+
+/** Runs one session outside React: its clock, its cues, its saves and its deposit. */
+export function startSession(exercise: Exercise): LiveSession {
+  const rateTenths = rates.get()[exercise];
+  const opening = { id: randomUUID(), exercise, rateTenths, startedAt: new Date().toISOString() };
+  const coach = createCoach(exercise, uptimeMs());
+  const scene = createStore(() => coach.sceneAt(uptimeMs()));
+  let finishedByUser = false;
+
+  function record({ reps, heldSeconds }: Scene): OpenSession {
+    return { ...opening, reps, heldSeconds, savedAt: new Date().toISOString() };
+  }
+
+  function step(change?: (now: number) => void): void {
+    const before = scene.getState();
+    if (before.state === 'finished') return;
+    const now = uptimeMs();
+    change?.(now);
+    const after = coach.sceneAt(now);
+
+    if (after.state === 'finished') {
+      clearInterval(ticker);
+      appState.remove();
+      void bankSession(record(after), !finishedByUser);
+    } else if (after.reps > before.reps) {
+      void saveRep(record(after));
+    }
+    scene.setState(after);
+
+    const cue = cueBetween(before, after, exercise);
+    if (cue) cuePlayer.play(cue, preferences.get().spokenCues);
+    else if (after.status.kind === 'stopped' && after.state !== before.state) cuePlayer.stop();
+  }
+
+  const ticker = setInterval(() => step(), TICK_MS);
+  // "Inactive", as under a notification, is no pause: the camera keeps running.
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'background') step(coach.pause);
+    if (state === 'active') step(coach.resume);
+  });
+
+  return {
+    exercise,
+    rateTenths,
+    scene,
+    onFrame: (frame) => step((now) => coach.see(frame, now)),
+    onFault: (fault) => step((now) => coach.fault(fault, now)),
+    finish() {
+      finishedByUser = true;
+      step(coach.finish);
+    },
+  };
+}
