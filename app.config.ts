@@ -3,20 +3,66 @@ import type { ExpoConfig } from 'expo/config';
 // The placeholders build and prebuild as they are; docs/releasing.md says how to replace them.
 const bundleId = process.env.APP_BUNDLE_ID ?? 'com.example.earnedtime';
 const appleTeamId = process.env.APP_APPLE_TEAM_ID ?? 'ABCDE12345';
+const appGroup = process.env.APP_GROUP ?? `group.${bundleId}`;
+
+const ICONS = './src/assets/icons';
+
+// The statistics carry a random install id, and neither is tied to a person.
+const anonymousStatistic = (type: string) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+  NSPrivacyCollectedDataTypeLinked: false,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAnalytics'],
+});
 
 const config: ExpoConfig = {
   name: 'Earned Time',
   slug: 'earned-time',
   scheme: 'earnedtime',
   version: '0.1.0',
+  icon: `${ICONS}/icon.png`,
   // Only the Session screen turns; the router holds the others in portrait.
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: bundleId, appleTeamId, supportsTablet: false },
-  android: { package: bundleId, allowBackup: false },
-  web: { bundler: 'metro', output: 'single' },
+  ios: {
+    bundleIdentifier: bundleId,
+    appleTeamId,
+    supportsTablet: false,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: ['ProductInteraction', 'DeviceID'].map(anonymousStatistic),
+      NSPrivacyAccessedAPITypes: [
+        {
+          // Uptime times an unlock.
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
+          NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
+        },
+        {
+          // The app's own defaults, and those that it shares with its extensions.
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
+  },
+  android: {
+    package: bundleId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: `${ICONS}/adaptive-icon.png`,
+      monochromeImage: `${ICONS}/adaptive-icon.png`,
+      backgroundColor: '#0D0D0F',
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single', favicon: `${ICONS}/favicon.png` },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'react-native-vision-camera',
       {
@@ -27,6 +73,11 @@ const config: ExpoConfig = {
         enableCodeScanner: false,
       },
     ],
+    // scripts/install-extensions.mjs does the copying, and leaves our target configs alone.
+    ['react-native-device-activity', { appGroup, copyToTargetFolder: false }],
+    // Frame processors need Android 8's hardware buffers.
+    ['./src/plugins/withAndroidMinSdk', 26],
+    './src/plugins/withPlainAndroidLaunch',
   ],
 };
 
