@@ -32,11 +32,16 @@ function parseEnvelope(text: string): { version?: unknown; value?: unknown } | n
   }
 }
 
+// Having failed to read a value's file, iOS reports that value as missing until the app restarts.
+const keysWithUnreadFiles = new Set<string>();
+
 /** Undefined only when nothing was ever stored: a value that cannot be understood throws. */
 export async function readRecord<T>(key: string, isValid: Guard<T>): Promise<T | undefined> {
-  const text = await AsyncStorage.getItem(key).catch(() => {
+  const text = await AsyncStorage.getItem(key).catch((error: { key?: string }) => {
+    if (error.key === key) keysWithUnreadFiles.add(key);
     throw new StorageError('unreadable', key);
   });
+  if (text === null && keysWithUnreadFiles.has(key)) throw new StorageError('unreadable', key);
   if (text === null) return undefined;
   const { version, value } = parseEnvelope(text) ?? {};
   if (isCount(version) && version > FORMAT_VERSION) throw new StorageError('newer', key);
@@ -51,7 +56,18 @@ export async function writeRecord(key: string, value: unknown): Promise<void> {
   });
 }
 
+/** iOS caches a value even when writing it fails, so a failed write has to be taken back. */
+export async function replaceRecord<T>(key: string, saved: T | undefined, value: T): Promise<void> {
+  try {
+    await writeRecord(key, value);
+  } catch (error) {
+    if (saved !== undefined) await writeRecord(key, saved).catch(() => undefined);
+    throw error;
+  }
+}
+
 export async function eraseRecords(): Promise<void> {
   // AsyncStorage.clear() fails on iOS when nothing has been stored yet.
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+  keysWithUnreadFiles.clear();
 }

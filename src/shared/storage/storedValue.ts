@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { createQueue } from '../queue';
 import type { Guard } from './guards';
-import { eraseRecords, readRecord, writeRecord } from './records';
+import { eraseRecords, readRecord, replaceRecord } from './records';
 
 export interface StoredValue<T> {
   /** The last value read or written. What failed to save is never shown. */
@@ -31,9 +31,10 @@ export function createStoredValue<T>({ key, initial, isValid }: Options<T>): Sto
   // Reading before every write means that a value that cannot be understood is never overwritten.
   const update: StoredValue<T>['update'] = (change) =>
     inOrder(async () => {
-      const stored = (await readRecord(key, isValid)) ?? get();
+      const saved = await readRecord(key, isValid);
+      const stored = saved ?? get();
       const value = change(stored);
-      if (value !== stored) await writeRecord(key, value);
+      if (value !== stored) await replaceRecord(key, saved, value);
       if (JSON.stringify(value) !== JSON.stringify(get())) useStore.setState({ value });
       return value;
     });
