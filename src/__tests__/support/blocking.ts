@@ -2,23 +2,8 @@ import { act } from 'expo-router/testing-library';
 
 import { pass } from './app';
 import { countSelection, decodeSelection, encodeSelection, fakeScreenTime } from './fakeScreenTime';
-import { fakeStorage } from './fakeStorage';
 
-export function seedSelection(items) {
-  const { applicationCount, categoryCount, webDomainCount } = countSelection(items);
-  fakeStorage.put('selection', {
-    current: {
-      id: 'seeded',
-      tokens: encodeSelection(items),
-      appCount: applicationCount,
-      categoryCount,
-      websiteCount: webDomainCount,
-      updatedAt: '2027-01-01T10:00:00.000Z',
-      voided: false,
-    },
-    pending: null,
-  });
-}
+export { seedSelection } from './selection';
 
 /** What is ticked when the open picker appears. */
 export function tickedInSystemPicker() {

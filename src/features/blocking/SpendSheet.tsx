@@ -5,13 +5,13 @@ import { MINUTE_MS, spendableMinutes } from '@/features/balance/lib/spending';
 import { formatTenths } from '@/shared/format';
 import { goBack, goHome } from '@/shared/navigation';
 import { Button } from '@/shared/ui/Button';
+import { Failure } from '@/shared/ui/Failure';
 import { Figure } from '@/shared/ui/Figure';
 import { Text } from '@/shared/ui/Text';
+import { useAttempt } from '@/shared/useAttempt';
 
-import { Failure } from './components/Failure';
 import { MinutesSlider } from './components/MinutesSlider';
 import { Sheet } from './components/Sheet';
-import { useAttempt } from './hooks/useAttempt';
 import { useBlockingStatus } from './hooks/useBlockingStatus';
 import { useClocks } from './hooks/useClocks';
 import { formatTimeOfDay } from './lib/format';

@@ -44,7 +44,7 @@ export async function reconcileBlocking(): Promise<void> {
     await loadRecords();
     await settle().catch(leaveForNextTime);
   });
-  void refreshAccess();
+  refreshAccess().catch(leaveForNextTime);
   await commitPendingPick().catch(leaveForNextTime);
 }
 

@@ -27,9 +27,6 @@ function withMinutesAdded(ledger: Ledger, minutes: number, at: string): Ledger {
 export function withUnlockPaid(ledger: Ledger, unlock: ActiveUnlock): Ledger {
   const { minutesSpent, startedAt } = unlock;
   if (ledger.unlock) throw new Error('Your apps are already unlocked.');
-  if (!Number.isInteger(minutesSpent) || minutesSpent < 1) {
-    throw new Error('An unlock lasts a whole number of minutes.');
-  }
   if (minutesSpent > spendableMinutes(ledger.balanceTenths)) {
     throw new Error(`You can spend ${spendableMinutes(ledger.balanceTenths)} min at most.`);
   }

@@ -2,8 +2,8 @@ import { openSettings } from 'expo-linking';
 
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
+import { useAttempt } from '@/shared/useAttempt';
 
-import { useAttempt } from '../hooks/useAttempt';
 import { requestScreenTimeAccess, useScreenTimeAccess } from '../shield';
 
 interface Props {

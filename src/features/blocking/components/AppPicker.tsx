@@ -2,19 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { useEntitlement } from '@/features/subscription/entitlement';
 import { selectionLimit } from '@/features/subscription/lib/freeLimit';
-import { attempt } from '@/shared/ui/attempt';
 import { Button } from '@/shared/ui/Button';
 import { ConfirmDialog } from '@/shared/ui/ConfirmDialog';
+import { Failure } from '@/shared/ui/Failure';
 import { Notice } from '@/shared/ui/Notice';
 import { space } from '@/theme/spacing';
 
 import { usePicking } from '../hooks/usePicking';
 import { describeLimit, describeSelection } from '../lib/selection';
-import { discardPendingPick } from '../selection';
 import { useScreenTimeAccess } from '../shield';
 import { selections } from '../store';
 import { AccessNotice } from './AccessNotice';
-import { Failure } from './Failure';
 import { SystemPicker } from './SystemPicker';
 
 interface Props {
@@ -26,7 +24,7 @@ export function AppPicker({ onOverLimit }: Props) {
   const access = useScreenTimeAccess();
   const limit = useEntitlement(selectionLimit);
   const { current, pending } = selections.useValue((saved) => saved);
-  const { step, failure, open, review, save, cancel } = usePicking(onOverLimit);
+  const { step, failure, open, review, save, cancel, discard } = usePicking(onOverLimit);
   const chosen = current?.voided ? null : current;
 
   if (access !== 'approved' && access !== 'unknown') return <AccessNotice />;
@@ -51,7 +49,7 @@ export function AppPicker({ onOverLimit }: Props) {
           message="This choice is over the free limit. It takes effect as soon as you start a trial or subscribe."
         >
           <Button label="See plans" kind="secondary" onPress={onOverLimit} />
-          <Button label="Discard" kind="plain" onPress={() => attempt(discardPendingPick())} />
+          <Button label="Discard" kind="plain" onPress={discard} />
         </Notice>
       )}
       {step.name === 'picking' && <SystemPicker initial={step.pick} onClose={review} />}

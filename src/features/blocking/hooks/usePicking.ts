@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
+import { useAttempt } from '@/shared/useAttempt';
+
 import { classifyPick, EMPTY_PICK, MAX_OF_A_KIND } from '../lib/selection';
 import { screenTime } from '../platform/screenTime';
-import { savePick, useSelection } from '../selection';
+import { discardPendingPick, savePick, useSelection } from '../selection';
 import type { AppPick } from '../types';
-import { useAttempt } from './useAttempt';
 
 const TOO_MANY = `iOS can shield at most ${MAX_OF_A_KIND} apps, ${MAX_OF_A_KIND} categories and ${MAX_OF_A_KIND} websites, so nothing was changed. Choose whole categories instead of single apps.`;
 
@@ -40,5 +41,6 @@ export function usePicking(onOverLimit: () => void) {
     review,
     save,
     cancel,
+    discard: () => run(discardPendingPick),
   };
 }

@@ -20,6 +20,9 @@ function timeFields(leftMs: number, now: ClockReading) {
 }
 
 export function newUnlock(id: string, minutes: number, now: ClockReading): ActiveUnlock {
+  if (!Number.isInteger(minutes) || minutes < 1) {
+    throw new Error('An unlock lasts a whole number of minutes.');
+  }
   const startedAt = new Date(now.wallMs).toISOString();
   return { id, minutesSpent: minutes, startedAt, ...timeFields(minutes * MINUTE_MS, now) };
 }
