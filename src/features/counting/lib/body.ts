@@ -1,5 +1,7 @@
 import type { Keypoint, LimbJoint, PoseFrame, Side, Size } from '@/features/pose/types';
 
+import { distance } from './geometry';
+
 export const MIN_CONFIDENCE = 0.5;
 
 export const SIDES: Side[] = ['left', 'right'];
@@ -39,4 +41,9 @@ export function sidesWith<Joint extends LimbJoint>(
   joints: readonly Joint[]
 ): (Limbs & Record<Joint, Keypoint>)[] {
   return [body.left, body.right].filter((limbs) => hasJoints(limbs, joints));
+}
+
+/** NaN unless both shoulders are seen. */
+export function shoulderWidth({ left, right }: Body): number {
+  return left.shoulder && right.shoulder ? distance(left.shoulder, right.shoulder) : NaN;
 }

@@ -1,41 +1,101 @@
-import type { Counter, ExerciseRules } from '../types';
-import { sidesWith } from './body';
-import { clamp, distance, elevation, mean } from './geometry';
+import type { ExerciseRules } from '../types';
+import { clamp } from './geometry';
+import { createLandings } from './landing';
+import { createRepCounter, type Judge, type Verdict } from './repeating';
+import { createSpell } from './spell';
+import { isOnFeet } from './stance';
+import { createStandingGauge, type Height } from './standing';
 
-const JOINTS = ['hip', 'knee'] as const;
+// The hips' drop, in thigh lengths.
 const DEEP_ENOUGH = 0.25;
 const BACK_UP = 0.1;
+const REAL_TRY = 0.14;
 
-function createCounter(): Counter {
-  let reps = 0;
-  let progress = 0;
-  let standing: { y: number; thigh: number } | null = null;
-  let deep = false;
-  return {
-    update(body) {
-      const legs = sidesWith(body, JOINTS);
-      const y = mean(legs.map(({ hip }) => hip.y));
-      const upright = legs.every(({ hip, knee }) => elevation(knee, hip) > 70);
-      if (upright && (!standing || y < standing.y)) {
-        standing = { y, thigh: mean(legs.map(({ hip, knee }) => distance(hip, knee))) };
-      }
-      if (!standing) return;
-      const drop = (y - standing.y) / standing.thigh;
-      if (drop >= DEEP_ENOUGH) deep = true;
-      if (deep && drop <= BACK_UP) {
-        deep = false;
-        reps++;
-      }
-      const depth = clamp(drop / DEEP_ENOUGH, 0, 1) / 2;
-      progress = deep ? 1 - depth : depth;
-    },
-    interrupt() {
-      standing = null;
-      deep = false;
-      progress = 0;
-    },
-    read: () => ({ reps, heldSeconds: 0, progress, hint: null }),
+// The legs must make the drop: with the phone on the floor, a step back lowers the hips too.
+const MIN_FOLD_SHARE_OF_DROP = 0.6;
+const MIN_KNEE_BEND_DEGREES = 15;
+/** Legs folded this far have not stood up, whatever a nudged phone does to the hips' height. */
+const STILL_FOLDED = 0.4;
+
+/** A dip seen for less than this is one bad frame. */
+const MIN_DIP_MS = 100;
+const OFF_FEET_MS = 400;
+const STALL_MS = 1500;
+
+const HINTS = {
+  notStanding: 'Stand up straight to start',
+  shallow: 'Go lower',
+  notUp: 'Stand all the way up',
+  offFeet: 'Stay on your feet, chest up',
+};
+
+/** One trip of the hips below standing. */
+interface Dip {
+  startedAt: number;
+  lastSeenAt: number;
+  depth: number;
+  /** The smallest drop since the user last sank. */
+  recovery: number;
+  offFeet: boolean;
+}
+
+/** The part of the drop that the legs account for. */
+function legDrop({ drop, fold, kneeBend }: Height): number {
+  if (kneeBend < MIN_KNEE_BEND_DEGREES) return 0;
+  return clamp(fold / MIN_FOLD_SHARE_OF_DROP, 0, Math.max(0, drop));
+}
+
+function createJudge(): Judge {
+  const gauge = createStandingGauge();
+  const landings = createLandings();
+  const waitingFor = createSpell();
+  const offFeetFor = createSpell();
+  const stalledFor = createSpell();
+  let dip: Dip | null = null;
+
+  function followDip(current: Dip, height: Height, ts: number): Verdict {
+    const drop = legDrop(height);
+    const halfwayUp = current.depth >= DEEP_ENOUGH && current.recovery < current.depth / 2;
+    const sinksAgain = halfwayUp && drop > current.recovery + DEEP_ENOUGH;
+    const stalled = stalledFor(halfwayUp, ts) >= STALL_MS;
+    current.recovery =
+      drop > current.depth || sinksAgain ? drop : Math.min(current.recovery, height.drop);
+    current.depth = sinksAgain ? drop : Math.max(current.depth, drop);
+    current.lastSeenAt = ts;
+
+    if (current.offFeet) return { progress: 0, hint: HINTS.offFeet };
+    if (current.depth < DEEP_ENOUGH) return { progress: drop / DEEP_ENOUGH / 2 };
+    const risen = clamp((current.depth - height.drop) / (current.depth - BACK_UP), 0, 1);
+    return { progress: 0.5 + risen / 2, hint: sinksAgain || stalled ? HINTS.notUp : undefined };
+  }
+
+  function judgeDip({ startedAt, lastSeenAt, depth, offFeet }: Dip, ts: number): Verdict {
+    if (offFeet || lastSeenAt - startedAt < MIN_DIP_MS || depth < REAL_TRY) return { progress: 0 };
+    if (depth < DEEP_ENOUGH) return { progress: 0, hint: HINTS.shallow };
+    return { progress: 0, paid: !landings.absorbs(startedAt, ts) };
+  }
+
+  return (body) => {
+    const { ts } = body;
+    const height = gauge(body);
+    const waited = waitingFor(!height, ts) >= STALL_MS;
+    if (!height) return { progress: 0, hint: waited ? HINTS.notStanding : undefined };
+    const offFeet = offFeetFor(!isOnFeet(body), ts) >= OFF_FEET_MS;
+    if (landings.follow(height.climb, ts)) return { progress: 0, paid: true };
+
+    const down = height.drop > BACK_UP || height.fold > STILL_FOLDED;
+    if (down && !height.standsElsewhere) {
+      dip ??= { startedAt: ts, lastSeenAt: ts, depth: 0, recovery: 0, offFeet: false };
+      dip.offFeet ||= offFeet;
+      return followDip(dip, height, ts);
+    }
+    const ended = dip;
+    dip = null;
+    return ended ? judgeDip(ended, ts) : { progress: legDrop(height) / DEEP_ENOUGH / 2 };
   };
 }
 
-export const squat: ExerciseRules = { joints: [...JOINTS], createCounter };
+export const squat: ExerciseRules = {
+  joints: ['hip', 'knee'],
+  createCounter: () => createRepCounter(createJudge),
+};

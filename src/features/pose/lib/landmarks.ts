@@ -10,6 +10,7 @@ const CROWN_LANDMARK = 34;
 const HEATMAP_SIDE = 64;
 const WINDOW_RADIUS = 3;
 const MIN_PEAK_TO_REFINE = 0.5;
+const CLEAREST_JOINTS = 6;
 
 export interface Landmark extends Point {
   visibility: number;
@@ -22,6 +23,7 @@ export interface Landmark extends Point {
 export interface Sighting {
   /** In the order of KEYPOINT_NAMES. */
   landmarks: Landmark[];
+  evidence: number;
   /** Where to look in the next frame. */
   region: Region;
 }
@@ -76,14 +78,27 @@ function readLandmark(outputs: Float32Array[], index: number, region: Region): L
   };
 }
 
+/**
+ * How much the picture looks like a body, from 0 to 1. The model draws confident skeletons on
+ * furniture, but its heatmap stays cold there.
+ */
+function bodyEvidence(landmarks: Landmark[]): number {
+  'worklet';
+  const limbPeaks = landmarks.slice(1).map(({ peak }) => peak);
+  const clearest = limbPeaks.sort((a, b) => b - a).slice(0, CLEAREST_JOINTS);
+  return clearest.reduce((sum, peak) => sum + peak, 0) / CLEAREST_JOINTS;
+}
+
 /** Null when the model finds no body in the region. */
 export function readSighting(outputs: Float32Array[], region: Region): Sighting | null {
   'worklet';
   const bodyProbability = outputs[1][0];
   if (!(bodyProbability >= 0.5)) return null;
   const noseAndLimbJoints = [0, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
+  const landmarks = noseAndLimbJoints.map((index) => readLandmark(outputs, index, region));
   return {
-    landmarks: noseAndLimbJoints.map((index) => readLandmark(outputs, index, region)),
+    landmarks,
+    evidence: bodyEvidence(landmarks),
     region: regionAround(
       readLandmark(outputs, HIPS_LANDMARK, region),
       readLandmark(outputs, CROWN_LANDMARK, region)

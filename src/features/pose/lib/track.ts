@@ -1,59 +1,57 @@
-import { bodyEvidence } from './confidence';
 import type { Landmark, Sighting } from './landmarks';
 import type { Region } from './region';
 
 /** What is believed about the body from one frame to the next. */
 export interface Track {
-  /** Where the body is expected in the next frame. */
+  /** Where to look first in the next frame. */
   region: Region | null;
   /** When the picture last clearly showed a body, and where. */
   provenAt: number;
   provenRegion: Region | null;
-  weakFrames: number;
 }
 
-// Furniture reaches 0.5 and a body in plain view 0.7. A backlit or half-hidden one dips between.
-const PROOF_OF_BODY = 0.55;
+// Evidence of a body. Furniture reaches 0.5, and a body in plain view 0.7. A backlit or half-hidden
+// one dips between, so it takes more to start believing in a body than to go on.
+const PROOF_OF_NEW_BODY = 0.58;
+const PROOF_OF_KNOWN_BODY = 0.52;
 const TRACE_OF_BODY = 0.4;
-const MAX_WEAK_FRAMES = 5;
+/** A pair of legs passes for an upside-down trunk, and the model then keeps to that reading. */
+const PROOF_OF_UPSIDE_DOWN_BODY = 0.68;
+const UPSIDE_DOWN_RADIANS = 2.4;
+
 /** Short, because it adds to the time that the banner takes if the track slides onto furniture. */
-const TRUST_WEAK_FRAMES_MS = 400;
+const TRUST_TRACES_MS = 500;
 const REMEMBER_PLACE_MS = 3000;
 
 export function createTrack(): Track {
   'worklet';
-  return { region: null, provenAt: -Infinity, provenRegion: null, weakFrames: 0 };
+  return { region: null, provenAt: -Infinity, provenRegion: null };
 }
 
-/** Gives a body that the detector has just found a few frames to prove itself. */
-export function restartTrack(track: Track): void {
+function isProof(track: Track, { evidence, region }: Sighting, ts: number): boolean {
   'worklet';
-  track.weakFrames = 0;
+  if (ts - track.provenAt <= TRUST_TRACES_MS) return evidence >= PROOF_OF_KNOWN_BODY;
+  const upsideDown = Math.abs(region.angle) > UPSIDE_DOWN_RADIANS;
+  return evidence >= (upsideDown ? PROOF_OF_UPSIDE_DOWN_BODY : PROOF_OF_NEW_BODY);
 }
 
-/** Moves the track on, and returns the sighting's landmarks only if they are to be believed. */
+export function isBelievable(track: Track, sighting: Sighting, ts: number): boolean {
+  'worklet';
+  const trusted = ts - track.provenAt <= TRUST_TRACES_MS && sighting.evidence >= TRACE_OF_BODY;
+  return trusted || isProof(track, sighting, ts);
+}
+
+/** Moves the track on to a frame's best sighting, and returns its landmarks if they are believed. */
 export function followSighting(track: Track, sighting: Sighting | null, ts: number): Landmark[] {
   'worklet';
-  if (!sighting) {
-    track.region = null;
-    track.weakFrames = MAX_WEAK_FRAMES;
-    return [];
-  }
-  const evidence = bodyEvidence(sighting.landmarks);
-  if (evidence >= PROOF_OF_BODY) {
+  const believed = sighting && isBelievable(track, sighting, ts) ? sighting : null;
+  if (believed && isProof(track, believed, ts)) {
     track.provenAt = ts;
-    track.provenRegion = sighting.region;
-    track.weakFrames = 0;
-  } else {
-    track.weakFrames++;
+    track.provenRegion = believed.region;
   }
-  track.region = track.weakFrames < MAX_WEAK_FRAMES ? sighting.region : null;
-  const believed = evidence >= TRACE_OF_BODY && ts - track.provenAt <= TRUST_WEAK_FRAMES_MS;
-  return believed ? sighting.landmarks : [];
-}
-
-/** The detector needs a face. A body that is face down or half hidden is found where it was. */
-export function recentPlace(track: Track, ts: number): Region | null {
-  'worklet';
-  return ts - track.provenAt <= REMEMBER_PLACE_MS ? track.provenRegion : null;
+  // The detector needs a face, so a body that is face down or half hidden is sought where it was.
+  const lastPlace = ts - track.provenAt <= REMEMBER_PLACE_MS ? track.provenRegion : null;
+  const trace = sighting && sighting.evidence >= TRACE_OF_BODY ? sighting.region : null;
+  track.region = believed ? believed.region : (lastPlace ?? trace);
+  return believed ? believed.landmarks : [];
 }

@@ -1,11 +1,11 @@
 import { DETECTOR_SIDE, readDetection } from './detection';
-import { type Landmark, LANDMARKS_SIDE, readSighting } from './landmarks';
+import { LANDMARKS_SIDE, readSighting, type Sighting } from './landmarks';
 import { createModelInput, fillModelInput, type ModelInput } from './modelInput';
 import { createPacer, type Pacer, scheduleNextFrame } from './pacing';
 import { type PackedPose, packPose } from './packedPose';
 import type { Picture } from './picture';
 import { type Region, wholePicture } from './region';
-import { createTrack, followSighting, recentPlace, restartTrack, type Track } from './track';
+import { createTrack, followSighting, isBelievable, type Track } from './track';
 
 // Inference is synchronous on a phone and asynchronous elsewhere, so the pipeline is pure steps:
 //
@@ -15,10 +15,13 @@ import { createTrack, followSighting, recentPlace, restartTrack, type Track } fr
 
 export type ModelName = 'detector' | 'landmarks';
 
-export interface ModelCall {
+interface Attempt {
   model: ModelName;
-  input: Float32Array<ArrayBuffer>;
   region: Region;
+}
+
+export interface ModelCall extends Attempt {
+  input: Float32Array<ArrayBuffer>;
 }
 
 /** Holds typed arrays: on a phone, make it inside the worklet and keep it there. */
@@ -26,7 +29,8 @@ export interface Tracker {
   inputs: Record<ModelName, ModelInput>;
   pacer: Pacer;
   track: Track;
-  frame: { ts: number; searched: boolean; landmarks: Landmark[] };
+  frameCount: number;
+  frame: { ts: number; untried: Attempt[]; best: Sighting | null };
 }
 
 export function createTracker(maxFps: number): Tracker {
@@ -38,32 +42,31 @@ export function createTracker(maxFps: number): Tracker {
     },
     pacer: createPacer(maxFps),
     track: createTrack(),
-    frame: { ts: 0, searched: false, landmarks: [] },
+    frameCount: 0,
+    frame: { ts: 0, untried: [], best: null },
   };
 }
 
-function prepareCall(
-  tracker: Tracker,
-  picture: Picture,
-  model: ModelName,
-  region: Region
-): ModelCall {
+function nextCall(tracker: Tracker, picture: Picture): ModelCall | null {
   'worklet';
-  fillModelInput(tracker.inputs[model], picture, region);
-  return { model, input: tracker.inputs[model].values, region };
+  const attempt = tracker.frame.untried.shift();
+  if (!attempt) return null;
+  const input = tracker.inputs[attempt.model];
+  fillModelInput(input, picture, attempt.region);
+  return { model: attempt.model, region: attempt.region, input: input.values };
 }
 
-function search(tracker: Tracker, picture: Picture): ModelCall {
-  'worklet';
-  tracker.frame.searched = true;
-  return prepareCall(tracker, picture, 'detector', wholePicture(picture));
-}
-
+/** Looks where the body is expected, and only if it is not there searches the whole picture. */
 export function beginFrame(tracker: Tracker, picture: Picture, ts: number): ModelCall | null {
   'worklet';
-  tracker.frame = { ts, searched: false, landmarks: [] };
-  const region = tracker.track.region ?? recentPlace(tracker.track, ts);
-  return region ? prepareCall(tracker, picture, 'landmarks', region) : search(tracker, picture);
+  const untried: Attempt[] = [{ model: 'detector', region: wholePicture(picture) }];
+  if (tracker.track.region) untried.unshift({ model: 'landmarks', region: tracker.track.region });
+  // This finds an upright body whose face is hidden. It is dear, so it has every other frame.
+  if (tracker.frameCount++ % 2 === 0) {
+    untried.push({ model: 'landmarks', region: wholePicture(picture) });
+  }
+  tracker.frame = { ts, untried, best: null };
+  return nextCall(tracker, picture);
 }
 
 /** Takes a call's outputs, in the model's order. The landmark model's mask is never read. */
@@ -76,17 +79,19 @@ export function continueFrame(
   'worklet';
   const { track, frame } = tracker;
   if (call.model === 'detector') {
-    const found = readDetection(outputs, call.region);
-    if (found) restartTrack(track);
-    return found && prepareCall(tracker, picture, 'landmarks', found);
+    const region = readDetection(outputs, call.region);
+    if (region) frame.untried.unshift({ model: 'landmarks', region });
+    return nextCall(tracker, picture);
   }
-  frame.landmarks = followSighting(track, readSighting(outputs, call.region), frame.ts);
-  const lost = frame.landmarks.length === 0 && !track.region;
-  return lost && !frame.searched ? search(tracker, picture) : null;
+  const sighting = readSighting(outputs, call.region);
+  const believable = sighting !== null && isBelievable(track, sighting, frame.ts);
+  if (believable || (sighting?.evidence ?? 0) > (frame.best?.evidence ?? 0)) frame.best = sighting;
+  return believable ? null : nextCall(tracker, picture);
 }
 
-export function endFrame({ pacer, frame }: Tracker, picture: Picture): PackedPose {
+export function endFrame({ pacer, track, frame }: Tracker, picture: Picture): PackedPose {
   'worklet';
-  scheduleNextFrame(pacer, frame.ts, frame.landmarks);
-  return packPose(frame.ts, picture, frame.landmarks);
+  const landmarks = followSighting(track, frame.best, frame.ts);
+  scheduleNextFrame(pacer, frame.ts, landmarks);
+  return packPose(frame.ts, picture, landmarks);
 }

@@ -1,0 +1,122 @@
+import type { Keypoint, LimbJoint } from '@/features/pose/types';
+
+import { type Body, shoulderWidth, sidesWith } from './body';
+import { angleIn3D, centre, distance, elevation, mean, meanOfKnown, mostOfKnown } from './geometry';
+import { slopeFrom } from './slope';
+
+/** How the legs stand in one frame, in picture units. What is not seen is NaN. */
+export interface Stance {
+  hipY: number;
+  /** How far the hips are above the knees, and above the ankles. */
+  overKnees: number;
+  overAnkles: number;
+  thigh: number;
+  shin: number;
+  trunk: number;
+  shoulderWidth: number;
+  /** The straighter knee's angle in 3D, in degrees. */
+  kneeAngle: number;
+}
+
+/** A stance beside a standing one, in standing thigh lengths. */
+export interface Descent {
+  /** How far the hips have dropped in the picture. */
+  drop: number;
+  /** How much the legs have shortened. Stepping away or nudging the phone gives a drop but no fold. */
+  fold: number;
+  /** Degrees by which the straighter knee has bent. NaN without a 3D pose. */
+  kneeBend: number;
+}
+
+// Degrees above level.
+const MIN_STANDING_THIGH = 62;
+const MIN_STANDING_THIGH_3D = 50;
+const MIN_STANDING_TRUNK = 50;
+const MIN_LOCKED_THIGH_3D = 72;
+const MIN_LOCKED_KNEE_3D = 157;
+const MIN_SQUATTING_TRUNK = 12;
+const MIN_SQUATTING_SHIN = 20;
+/** Head-on, a bent leg still looks upright, but its thigh looks short. */
+const MIN_STANDING_THIGH_OVER_SHIN = 0.65;
+/** In a shallow squat, the thighs make this share of the drop and the shins the rest. */
+const THIGH_SHARE_OF_FOLD = 0.7;
+
+type Measure = (from: Keypoint, to: Keypoint) => number;
+
+function alongBone(body: Body, from: LimbJoint, to: LimbJoint, measure: Measure): number[] {
+  return sidesWith(body, [from, to]).map((limbs) => measure(limbs[from], limbs[to]));
+}
+
+const rise: Measure = (from, to) => from.y - to.y;
+const elevation3D: Measure = (from, to) =>
+  from.world && to.world ? elevation(from.world, to.world) : NaN;
+
+export function measureStance(body: Body): Stance {
+  return {
+    hipY: centre(sidesWith(body, ['hip']).map(({ hip }) => hip)).y,
+    // The straighter leg carries the weight: lifting the other one is no squat.
+    overKnees: mostOfKnown(alongBone(body, 'knee', 'hip', rise)),
+    overAnkles: mostOfKnown(alongBone(body, 'ankle', 'hip', rise)),
+    thigh: mean(alongBone(body, 'knee', 'hip', distance)),
+    shin: mean(alongBone(body, 'ankle', 'knee', distance)),
+    trunk: mean(alongBone(body, 'hip', 'shoulder', distance)),
+    shoulderWidth: shoulderWidth(body),
+    kneeAngle: mostOfKnown(
+      sidesWith(body, ['hip', 'knee', 'ankle']).map(({ hip, knee, ankle }) =>
+        angleIn3D(hip, knee, ankle)
+      )
+    ),
+  };
+}
+
+/** How much smaller the body looks. Leaning only shortens a part, so the best-kept part is believed. */
+function shrinkage(standing: Stance, now: Stance): number {
+  const facing = standing.shoulderWidth > standing.thigh / 2;
+  return mostOfKnown([
+    now.thigh / standing.thigh,
+    now.shin / standing.shin,
+    now.trunk / standing.trunk,
+    facing ? now.shoulderWidth / standing.shoulderWidth : NaN,
+  ]);
+}
+
+export function descentFrom(standing: Stance, now: Stance): Descent {
+  const scale = Math.min(1, shrinkage(standing, now));
+  const fold = meanOfKnown([
+    standing.overAnkles - now.overAnkles / scale,
+    (standing.overKnees - now.overKnees / scale) / THIGH_SHARE_OF_FOLD,
+  ]);
+  return {
+    drop: (now.hipY - standing.hipY) / standing.thigh,
+    fold: fold / standing.thigh,
+    kneeBend: standing.kneeAngle - now.kneeAngle,
+  };
+}
+
+// Each test below asks whether anything speaks against it, so that an unseen joint (NaN) does not.
+
+export function couldBeStanding(body: Body, { thigh, shin }: Stance): boolean {
+  return !(
+    mean(alongBone(body, 'knee', 'hip', elevation)) < MIN_STANDING_THIGH ||
+    mean(alongBone(body, 'knee', 'hip', elevation3D)) < MIN_STANDING_THIGH_3D ||
+    slopeFrom(body, 'hip') < MIN_STANDING_TRUNK ||
+    thigh / shin < MIN_STANDING_THIGH_OVER_SHIN ||
+    !isOnFeet(body)
+  );
+}
+
+/** False when kneeling, lying or down on the hands. */
+export function isOnFeet(body: Body): boolean {
+  return !(
+    slopeFrom(body, 'hip') < MIN_SQUATTING_TRUNK ||
+    mostOfKnown(alongBone(body, 'ankle', 'knee', elevation)) < MIN_SQUATTING_SHIN
+  );
+}
+
+/** True only when the 3D pose shows, beyond doubt, that both legs are straight. */
+export function hasLockedKnees(body: Body, { kneeAngle }: Stance): boolean {
+  return (
+    kneeAngle >= MIN_LOCKED_KNEE_3D &&
+    mean(alongBone(body, 'knee', 'hip', elevation3D)) >= MIN_LOCKED_THIGH_3D
+  );
+}

@@ -1,0 +1,100 @@
+import type { Body } from './body';
+import { ease } from './geometry';
+import { createSpell } from './spell';
+import {
+  couldBeStanding,
+  type Descent,
+  descentFrom,
+  hasLockedKnees,
+  measureStance,
+  type Stance,
+} from './stance';
+
+export interface Height extends Descent {
+  /** Upright on straight legs, though not at the height that was learned. */
+  standsElsewhere: boolean;
+  /** Thigh lengths a second at which the hips rise on straight legs, as they do only in the air. */
+  climb: number;
+}
+
+/** Takes each frame, and measures it against standing. Null until standing has been seen. */
+export type StandingGauge = (body: Body) => Height | null;
+
+// In thigh lengths.
+const MAX_FOLD_OF_STRAIGHT_LEGS = 0.1;
+/** A drop that differs from the fold by more than this is the user or the phone moving. */
+const MAX_UNEXPLAINED_DROP = 0.12;
+const JITTER = 0.08;
+
+const MAX_JUMP_MS = 900;
+const MISLEARNED_AFTER_MS = 250;
+const SMOOTHING_LAG_MS = 250;
+/** Speed is measured over at least this long, or jitter would pass for it. */
+const CLIMB_SPAN_MS = 90;
+
+function easeStance(from: Stance, to: Stance, elapsedMs: number): Stance {
+  const eased = { ...from };
+  for (const measure of Object.keys(from) as (keyof Stance)[]) {
+    eased[measure] = ease(from[measure], to[measure], elapsedMs, SMOOTHING_LAG_MS);
+  }
+  return eased;
+}
+
+function createClimbMeter(): (straight: boolean, stance: Stance, ts: number) => number {
+  let mark: { hipY: number; ts: number } | null = null;
+  return (straight, { hipY, thigh }, ts) => {
+    const from = mark;
+    if (from && straight && ts - from.ts < CLIMB_SPAN_MS) return 0;
+    mark = straight ? { hipY, ts } : null;
+    return from && straight ? ((from.hipY - hipY) / thigh / (ts - from.ts)) * 1000 : 0;
+  };
+}
+
+/**
+ * Standing is the tallest that the user has stood on this spot, smoothed so that jitter does not
+ * raise it. It is never lowered by legs that fold, however slowly, and it moves when they move.
+ */
+export function createStandingGauge(): StandingGauge {
+  const doubtedFor = createSpell();
+  const climbOf = createClimbMeter();
+  let learned: { standing: Stance; recent: Stance } | null = null;
+  let raisedAt = -Infinity;
+  let lastTs = 0;
+
+  return (body) => {
+    const { ts } = body;
+    const stance = measureStance(body);
+    const upright = couldBeStanding(body, stance);
+    const elapsedMs = ts - lastTs;
+    lastTs = ts;
+    if (!learned && upright && stance.thigh > 0) learned = { standing: stance, recent: stance };
+    if (!learned) return null;
+
+    const { drop, fold, kneeBend } = descentFrom(learned.standing, stance);
+    const straight = upright && fold <= MAX_FOLD_OF_STRAIGHT_LEGS;
+    const moved = straight && Math.abs(drop - fold) > MAX_UNEXPLAINED_DROP;
+    // Legs that measure as folded, though locked or holding the hips higher, prove a bad lesson.
+    const doubted =
+      upright && !straight && (hasLockedKnees(body, stance) || drop < -MAX_UNEXPLAINED_DROP);
+    const mislearned = doubtedFor(doubted, ts) >= MISLEARNED_AFTER_MS;
+
+    if (moved && drop < 0) raisedAt = ts;
+    if (moved || mislearned || (straight && drop < -JITTER)) {
+      learned = { standing: stance, recent: stance };
+    } else if (straight && drop < JITTER) {
+      const recent = easeStance(learned.recent, stance, elapsedMs);
+      const taller = recent.hipY < learned.standing.hipY;
+      learned = { standing: taller ? recent : learned.standing, recent };
+    }
+
+    // What was just learned may have been in the air, and then only the legs can be believed.
+    const mayHaveJumped = ts - raisedAt < MAX_JUMP_MS;
+    return {
+      drop: mayHaveJumped ? Math.min(drop, fold) : drop,
+      fold,
+      kneeBend,
+      standsElsewhere: moved || mislearned,
+      climb: climbOf(straight, stance, ts),
+    };
+  };
+}
