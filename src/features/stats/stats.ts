@@ -79,15 +79,16 @@ export const statsService: StatsService = { track, flush };
 
 /** Queues an event and sends it soon. Never throws: no statistic is worth an interruption. */
 export function trackEvent(name: StatName, screen?: string): void {
-  track(name, screen).then(
-    () => delivery.getState().retry ?? flush(),
-    () => undefined
-  );
+  track(name, screen)
+    .then(() => (delivery.getState().retry ? undefined : flush()))
+    .catch(() => undefined);
 }
 
 export async function setStatsEnabled(statsEnabled: boolean): Promise<void> {
   await setPreferences({ statsEnabled });
   stopSendingStats();
   // Also when turning them on, in case emptying the queue failed when they were turned off.
-  await outbox.update((current) => withoutEventsBefore(current, endOf(current)));
+  await outbox
+    .update((current) => withoutEventsBefore(current, endOf(current)))
+    .catch(() => undefined);
 }

@@ -31,11 +31,16 @@ export async function acceptEntitlement(entitlement: Entitlement): Promise<void>
 /** Takes up the saved answer, for as long as it is trusted. Needs no store and never rejects. */
 export async function loadEntitlement(): Promise<void> {
   const question = newestQuestion;
-  const trust = await savedTrust.update((saved) => aged(saved, Date.now())).catch(() => null);
-  if (trust && question === newestQuestion) useEntitlement.setState(trustedEntitlement(trust));
+  await savedTrust
+    .update((saved) => {
+      const trust = aged(saved, Date.now());
+      if (question === newestQuestion) useEntitlement.setState(trustedEntitlement(trust));
+      return trust;
+    })
+    .catch(() => undefined);
 }
 
-/** Asks the store, and falls back on the saved answer. Never rejects. */
+/** Asks the store. One that cannot be read changes nothing. */
 export async function refreshEntitlement(): Promise<void> {
   const question = ++newestQuestion;
   const answer = await entitlementService?.getEntitlement().catch(() => null);

@@ -1,6 +1,4 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
-import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -10,24 +8,22 @@ import { darkColors } from '@/theme/colors';
 import { textFonts } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
 
-import { launch } from '../launch';
+import { useLifecycle } from '../hooks/useLifecycle';
+import { DataFault } from './DataFault';
+import { Routes } from './Routes';
 
 export function AppShell() {
   const colors = useColors();
   const [fontsLoaded, fontError] = useFonts({ ...textFonts, ...iconFont });
-  const [launched, setLaunched] = useState(false);
-  useEffect(() => {
-    launch().then(() => setLaunched(true));
-  }, []);
+  const launch = useLifecycle();
+  const fontsSettled = fontsLoaded || fontError !== null;
 
-  const ground = { backgroundColor: colors.background };
   return (
-    <GestureHandlerRootView style={[{ flex: 1 }, ground]}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <StatusBar barStyle={colors === darkColors ? 'light-content' : 'dark-content'} />
-      {launched && (fontsLoaded || fontError) && (
-        <Stack
-          screenOptions={{ headerShown: false, orientation: 'portrait', contentStyle: ground }}
-        />
+      {fontsSettled && launch.phase === 'ready' && <Routes />}
+      {fontsSettled && launch.phase === 'failed' && (
+        <DataFault error={launch.error} onRetry={launch.retry} />
       )}
       <ToastHost />
     </GestureHandlerRootView>

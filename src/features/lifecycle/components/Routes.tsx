@@ -1,0 +1,48 @@
+import { Stack } from 'expo-router';
+
+import { trackEvent } from '@/features/stats/stats';
+import { preferences } from '@/shared/preferences';
+import { useColors } from '@/theme/useColors';
+
+import { ScreenFault } from './ScreenFault';
+
+export function Routes() {
+  const { background } = useColors();
+  const onboardingDone = preferences.useValue((value) => value.onboardingDone);
+  return (
+    <Stack
+      unstable_screenErrorBoundary={ScreenFault}
+      screenOptions={{
+        headerShown: false,
+        orientation: 'portrait',
+        contentStyle: { backgroundColor: background },
+      }}
+      // The route's name, never its path: a path can carry whatever a link put in it.
+      screenListeners={({ route }) => ({
+        focus: () => trackEvent('screen_view', route.name === 'index' ? 'home' : route.name),
+      })}
+    >
+      <Stack.Protected guard={onboardingDone}>
+        <Stack.Screen name="index" />
+        <Stack.Screen name="earn" />
+        <Stack.Screen name="session" />
+        <Stack.Screen name="summary" />
+        <Stack.Screen
+          name="spend"
+          options={{
+            presentation: 'transparentModal',
+            animation: 'fade',
+            contentStyle: { backgroundColor: 'transparent' },
+          }}
+        />
+        <Stack.Screen name="apps" />
+        <Stack.Screen name="settings" />
+        <Stack.Screen name="paywall" />
+        <Stack.Screen name="+not-found" />
+      </Stack.Protected>
+      <Stack.Protected guard={!onboardingDone}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
