@@ -1,25 +1,283 @@
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { killApp, launchApp, seedLedger, seedOnboarded } from '../support/app';
+import {
+  killApp,
+  launchApp,
+  pass,
+  seedLedger,
+  seedOnboarded,
+  setAppState,
+  tap,
+} from '../support/app';
+import { seedSelection } from '../support/blocking';
+import { flip, step } from '../support/controls';
+import { fakeScreenTime } from '../support/fakeScreenTime';
+import { fakeStorage } from '../support/fakeStorage';
+import { fakeStoreKit } from '../support/fakeStoreKit';
+import { expectShown } from '../support/session';
+import { letSocketsRun, until, withStatsEndpoint } from '../support/statsEndpoint';
 
-test('reps that a kill left open are deposited once, however often the app relaunches', async () => {
-  const at = '2027-01-01T10:00:00.000Z';
+const AT = '2027-01-01T10:00:00.000Z';
+const SESSION = {
+  id: 'a',
+  exercise: 'squat',
+  startedAt: AT,
+  reps: 3,
+  heldSeconds: 0,
+  rateTenths: 5,
+};
+
+const endpoint = withStatsEndpoint();
+const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+const fail = () => Promise.reject(new Error('refused'));
+
+beforeEach(() => {
   seedOnboarded();
-  seedLedger({
-    balanceTenths: 20,
-    openSession: {
-      id: 'a',
-      exercise: 'squat',
-      startedAt: at,
-      savedAt: at,
-      reps: 3,
-      heldSeconds: 0,
-      rateTenths: 5,
-    },
+  seedLedger({ balanceTenths: 100 });
+  seedSelection(['app:a']);
+});
+
+describe('launch', () => {
+  const seedKilledSession = () =>
+    seedLedger({ balanceTenths: 20, openSession: { ...SESSION, savedAt: AT } });
+
+  test('reps that a kill left open are deposited, announced and counted once', async () => {
+    seedKilledSession();
+    await launchApp();
+    expectShown('Balance: 3.5 min');
+    expectText(/cut short. The 1.5 min you earned are in your balance/);
+    await until(() => fakeStorage.get('stats').events.length === 0);
+    await killApp();
+    await launchApp();
+    expectShown('Balance: 3.5 min');
+    expect(screen.queryByText(/cut short/)).toBeNull();
+    await until(() => fakeStorage.get('stats').events.length === 0);
+    expect(endpoint.events().filter(({ name }) => name === 'session_completed')).toHaveLength(1);
   });
-  await launchApp();
-  expect(screen.getByLabelText('Balance: 3.5 min')).toBeOnTheScreen();
-  await killApp();
-  await launchApp();
-  expect(screen.getByLabelText('Balance: 3.5 min')).toBeOnTheScreen();
+
+  test('full storage opens the app all the same, and keeps those reps for later', async () => {
+    seedKilledSession();
+    fakeStorage.beforeWrite = fail;
+    await launchApp();
+    expectShown('Balance: 2.0 min');
+    expectText(/reps from your last session are safe/);
+    await killApp();
+    fakeStorage.beforeWrite = () => {};
+    await launchApp();
+    expectShown('Balance: 3.5 min');
+  });
+
+  test('waits for neither the store nor the statistics host', async () => {
+    endpoint.server.behaviour = 'hang';
+    fakeStoreKit.setStatus('expired');
+    fakeStoreKit.beforeRequest = () => new Promise(() => {});
+    await launchApp();
+    expectShown('Balance: 10.0 min');
+  });
+
+  test('an unknown link leads home, and is reported without its path', async () => {
+    await launchApp('/private/words?name=x');
+    expectText('Nothing here');
+    await tap('Go to Home');
+    expectShown('Balance: 10.0 min');
+    await until(() => fakeStorage.get('stats').events.length === 0);
+    expect(endpoint.events().map((event) => event.screen)).toEqual(['+not-found', 'home']);
+  });
+
+  test('a screen that throws takes no other screen with it', async () => {
+    const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const wording = require('@/features/subscription/lib/wording');
+    const broken = jest.spyOn(wording, 'describeStatus').mockImplementation(() => {
+      throw new Error('broken');
+    });
+    await launchApp();
+    await tap('Settings');
+    expectText('This screen stopped working');
+    await tap('Go to Home');
+    expectShown('Balance: 10.0 min');
+    await tap('Settings');
+    broken.mockRestore();
+    await tap('Try again');
+    expectText('Exchange rates');
+    quiet.mockRestore();
+  });
+});
+
+describe('data that cannot be used', () => {
+  test.each([
+    ['ledger', '{"version":1,"value":{"balanceTenths":-1}}', /is damaged/],
+    ['ledger', '{"version":99,"value":{}}', /newer version.*Update the app/],
+    ['preferences', '{"vers', /is damaged/],
+    ['rates', '[]', /is damaged/],
+    ['selection', 'null', /is damaged/],
+  ])('%s as %s is explained and kept', async (key, text, explanation) => {
+    fakeStorage.values.set(key, text);
+    await launchApp();
+    await tap('Try again');
+    expectText(explanation);
+    expect(screen.queryByLabelText(/^Balance/)).toBeNull();
+    expect(fakeStorage.values.get(key)).toBe(text);
+    await letSocketsRun();
+    expect(endpoint.server.connections).toBe(0);
+  });
+
+  test.each(['ledger', 'preferences'])('an overdue unlock relocks with %s damaged', async (key) => {
+    await launchApp('/spend');
+    await tap('Unlock');
+    await killApp();
+    fakeScreenTime.deliver = () => [];
+    await pass(10 * 60_000);
+    expect(fakeScreenTime.isShielded('app:a')).toBe(false);
+    fakeStorage.values.set(key, 'damaged');
+    await launchApp();
+    expect(fakeScreenTime.isShielded('app:a')).toBe(true);
+  });
+
+  test('a read that failed is tried again on foreground', async () => {
+    fakeStorage.beforeRead = fail;
+    await launchApp('/settings');
+    expectText(/could not be read/);
+    fakeStorage.beforeRead = () => {};
+    await setAppState('active');
+    await tap('Back');
+    expectShown('Balance: 10.0 min');
+  });
+
+  test('it is erased only after a confirmation', async () => {
+    fakeStorage.values.set('ledger', 'damaged');
+    await launchApp();
+    await tap('Reset all data');
+    await tap('Cancel');
+    expect(fakeStorage.values.get('ledger')).toBe('damaged');
+    await tap('Reset all data');
+    await tap('Erase everything');
+    expectText('Step 1 of 7');
+  });
+
+  test('damaged statistics, entitlement and history lock nobody out', async () => {
+    const keys = ['stats', 'entitlement', 'history'];
+    keys.forEach((key) => fakeStorage.values.set(key, 'damaged'));
+    fakeStoreKit.setStatus('active');
+    await launchApp();
+    expectShown('Balance: 10.0 min');
+    await tap('Settings');
+    expectText('Monthly plan');
+    expectText(/No statistics are being sent/);
+    expectText('Some history cannot be shown');
+    expect(keys.map((key) => fakeStorage.values.get(key))).toEqual(Array(3).fill('damaged'));
+  });
+});
+
+describe('Settings', () => {
+  /** Entry n has n reps, and the highest is the newest. */
+  function seedHistory(count) {
+    const pages = Math.ceil(count / 20);
+    for (let number = 0; number < pages; number++) {
+      const length = Math.min(20, count - number * 20);
+      const entries = Array.from({ length }, (_, i) => number * 20 + length - i).map((reps) => {
+        return { ...SESSION, id: `${reps}`, reps, kind: 'session', endedAt: AT, earnedTenths: 5 };
+      });
+      if (number < pages - 1) fakeStorage.put(`history.${number}`, entries);
+      else fakeStorage.put('history', { number, entries });
+    }
+  }
+  const list = () => screen.getByTestId('settings-list');
+  const listedReps = () => list().props.data.map(({ entry }) => entry.reps);
+  const scrollToEnd = () => act(async () => void fireEvent(list(), 'endReached'));
+
+  test('opens with one page of history, even when there are 10,000 entries', async () => {
+    seedHistory(10_000);
+    await launchApp();
+    const read = new Set();
+    fakeStorage.beforeRead = (key) => key.startsWith('history') && read.add(key);
+    await tap('Settings');
+    expect([...read]).toEqual(['history']);
+    expect(screen.getAllByRole('button', { name: /^Delete/ }).length).toBeLessThanOrEqual(20);
+  });
+
+  test('scrolling reads older pages once each, past emptied ones', async () => {
+    seedHistory(42);
+    fakeStorage.put('history.1', []);
+    await launchApp('/settings');
+    await scrollToEnd();
+    await scrollToEnd();
+    expect(listedReps()).toEqual([42, 41, ...Array.from({ length: 20 }, (_, i) => 20 - i)]);
+  });
+
+  test('deleting an entry lasts, and leaves the balance alone', async () => {
+    seedHistory(22);
+    await launchApp('/settings');
+    await scrollToEnd();
+    for (const reps of [22, 20]) {
+      await tap(new RegExp(`^Delete Squats, ${reps} reps`));
+      await tap('Delete');
+    }
+    await tap('Back');
+    expectShown('Balance: 10.0 min');
+    await tap('Settings');
+    await scrollToEnd();
+    expect(listedReps().slice(0, 2)).toEqual([21, 19]);
+  });
+
+  test('an unlock is listed at once, and can be deleted only once it has ended', async () => {
+    await launchApp('/spend');
+    await tap('Unlock');
+    await tap('Settings');
+    expectText('Unlock, 5 min');
+    expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
+    await pass(5 * 60_000 + 1000);
+    expect(screen.getAllByText('Unlock, 5 min')).toHaveLength(1);
+    expect(screen.getByRole('button', { name: /^Delete Unlock/ })).toBeOnTheScreen();
+  });
+
+  test('a change that cannot be saved is reported and not shown', async () => {
+    await launchApp('/settings');
+    await flip('Spoken cues');
+    expect(fakeStorage.get('preferences').spokenCues).toBe(false);
+    fakeStorage.beforeWrite = fail;
+    await flip('Spoken cues');
+    await tap('Raise squat rate');
+    expectText(/could not be saved/);
+    expect(screen.getByRole('switch', { name: 'Spoken cues' })).not.toBeChecked();
+    expectShown('Squats: 1.0 min / rep');
+  });
+
+  test('a reset clears every record, the shield, the monitors and the clock setting', async () => {
+    seedHistory(45);
+    await launchApp('/spend');
+    await tap('Unlock');
+    await tap('Settings');
+    await until(() => fakeStorage.get('stats').events.length === 0);
+    const { connections } = endpoint.server;
+    expect(fakeScreenTime.clockIsAutomatic).toBe(true);
+    await tap('Reset all data');
+    expectText(/Your balance of 5.0 min will be lost/);
+    await tap('Erase everything');
+    await pass(20 * 60_000);
+    await letSocketsRun();
+
+    expectText('Step 1 of 7');
+    expect([...fakeStorage.values.keys()].sort()).toEqual(['entitlement', 'stats']);
+    expect(fakeScreenTime.isShielded('app:a')).toBe(false);
+    expect([...fakeScreenTime.monitors]).toEqual([]);
+    expect(fakeScreenTime.clockIsAutomatic).toBe(false);
+    expect(endpoint.server.connections).toBe(connections);
+
+    for (let i = 0; i < 5; i++) await step();
+    await step('Choose later');
+    await tap('Not now');
+    expectShown('Balance: 0.0 min');
+    await until(() => fakeStorage.get('stats').events.length === 0);
+    expect(new Set(endpoint.batches().map(({ installId }) => installId)).size).toBe(2);
+  });
+
+  test('a reset that fails says so, and the shield comes back', async () => {
+    await launchApp('/settings');
+    fakeStorage.beforeWrite = fail;
+    await tap('Reset all data');
+    await tap('Erase everything');
+    await pass(2000);
+    expectText('The reset did not finish. Try again.');
+    expect(fakeScreenTime.isShielded('app:a')).toBe(true);
+  });
 });

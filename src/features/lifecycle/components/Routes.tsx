@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 
-import { trackEvent } from '@/features/stats/stats';
 import { preferences } from '@/shared/preferences';
 import { useColors } from '@/theme/useColors';
 
 import { ScreenFault } from './ScreenFault';
+import { ScreenView } from './ScreenView';
 
 export function Routes() {
   const { background } = useColors();
@@ -17,10 +17,9 @@ export function Routes() {
         orientation: 'portrait',
         contentStyle: { backgroundColor: background },
       }}
-      // The route's name, never its path: a path can carry whatever a link put in it.
-      screenListeners={({ route }) => ({
-        focus: () => trackEvent('screen_view', route.name === 'index' ? 'home' : route.name),
-      })}
+      screenLayout={({ route, children }) => (
+        <ScreenView routeName={route.name}>{children}</ScreenView>
+      )}
     >
       <Stack.Protected guard={onboardingDone}>
         <Stack.Screen name="index" />

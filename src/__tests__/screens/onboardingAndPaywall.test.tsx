@@ -1,0 +1,226 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { PRIVACY_URL } from '@/features/subscription/storeConfig';
+
+import { killApp, launchApp, pass, seedOnboarded, setAppState, tap } from '../support/app';
+import { pickInSystemPicker, seedSelection } from '../support/blocking';
+import { flip, step } from '../support/controls';
+import { fakeCamera } from '../support/fakeCamera';
+import { fakeScreenTime } from '../support/fakeScreenTime';
+import { fakeStorage } from '../support/fakeStorage';
+import { fakeStoreKit } from '../support/fakeStoreKit';
+import { letSocketsRun, until, withStatsEndpoint } from '../support/statsEndpoint';
+
+const endpoint = withStatsEndpoint();
+const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+const savedStatus = () => fakeStorage.get('entitlement').entitlement.status;
+const RETRY = /did not answer. Check your connection and try again/;
+
+describe('onboarding', () => {
+  async function readPanels() {
+    fakeScreenTime.authorization = 0;
+    fakeCamera.permission = 'undetermined';
+    await launchApp();
+    await pass(3000);
+    expectText(/maps and banking/);
+    await step();
+    await step();
+    expect(screen.getByRole('switch', { name: 'Usage statistics' })).toBeChecked();
+  }
+
+  test('asks for Screen Time, the camera and apps, then shows one paywall', async () => {
+    await readPanels();
+    await step();
+    expectText(/date and time stay automatic/);
+    expect(fakeScreenTime.authorization).toBe(0);
+    await step();
+    expect([fakeScreenTime.authorization, fakeCamera.permission]).toEqual([2, 'undetermined']);
+    await step();
+    expect(fakeCamera.permission).toBe('granted');
+    await tap('Choose apps');
+    await pickInSystemPicker(['app:a', 'app:b']);
+    await pass(400);
+    await letSocketsRun();
+    expect(endpoint.server.connections).toBe(0);
+
+    await tap('Start free trial');
+    expect(screen).toHavePathname('/');
+    expect(fakeScreenTime.isShielded('app:b')).toBe(true);
+    await until(() => endpoint.events().length === 2);
+    expect(endpoint.events().map((event) => event.screen)).toEqual(['onboarding', 'home']);
+    await killApp();
+    await launchApp('/onboarding');
+    expect(screen).toHavePathname('/');
+  });
+
+  test('refusing everything still leads to Home, and nothing is ever sent', async () => {
+    const settings = jest.spyOn(require('expo-linking'), 'openSettings').mockResolvedValue();
+    fakeScreenTime.answer = 1;
+    fakeCamera.answer = false;
+    await readPanels();
+    await flip('Usage statistics');
+    await step();
+    await step();
+    expectText('Blocking is off');
+    await tap('Open Settings');
+    await step('Continue without blocking');
+    await step();
+    expectText('Camera access is off');
+    await tap('Open Settings');
+    expect(settings).toHaveBeenCalledTimes(2);
+    await step('Continue without the camera');
+    await tap('Not now');
+    expect(screen).toHavePathname('/');
+    expectText('Blocking is off');
+    await letSocketsRun();
+    expect(endpoint.server.connections).toBe(0);
+  });
+
+  test('a double tap moves one step, and Back returns', async () => {
+    await launchApp();
+    await tap('Continue');
+    await step();
+    expectText('Step 2 of 7');
+    await step('Back');
+    expectText('Step 1 of 7');
+  });
+
+  test('someone who already subscribes sees no paywall', async () => {
+    fakeStoreKit.setStatus('active');
+    await launchApp();
+    for (let i = 0; i < 5; i++) await step();
+    await step('Choose later');
+    expect(screen).toHavePathname('/');
+  });
+
+  test.each(['/settings', '/session?exercise=squat', '/spend', '/paywall', '/apps', '/no/such'])(
+    'a new user who opens %s starts here',
+    async (url) => {
+      await launchApp(url);
+      expectText('Step 1 of 7');
+      expect(screen).toHavePathname('/onboarding');
+      await until(() => fakeStorage.get('stats'));
+      expect(fakeStorage.get('stats').events.map((event) => event.screen)).toEqual(['onboarding']);
+    }
+  );
+});
+
+describe.each(['accept', 'offline', 'hang'])('buying, with statistics on "%s"', (behaviour) => {
+  beforeEach(async () => {
+    endpoint.server.behaviour = behaviour;
+    seedOnboarded();
+    await launchApp('/settings');
+    await tap('See plans');
+  });
+
+  test('each outcome that is not a purchase leaves the status as it was', async () => {
+    const outcomes = {
+      pending: /waiting for approval/,
+      refused: /did not accept/,
+      unverified: /did not accept/,
+    };
+    for (const [outcome, message] of Object.entries(outcomes)) {
+      fakeStoreKit.purchaseOutcome = outcome;
+      await tap('Start free trial');
+      expectText(message);
+    }
+    fakeStoreKit.purchaseOutcome = 'cancelled';
+    await tap('Start free trial');
+    expect(screen.queryByRole('alert')).toBeNull();
+    fakeStoreKit.online = false;
+    await tap('Start free trial');
+    expectText(RETRY);
+    expect(screen).toHavePathname('/paywall');
+    expect(savedStatus()).toBe('none');
+  });
+
+  test('a double tap buys the chosen plan once', async () => {
+    fireEvent.press(screen.getByRole('radio', { name: /^Monthly/ }));
+    const button = screen.getByRole('button', { name: 'Start free trial' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await pass();
+    expect(fakeStoreKit.calls).toEqual(['purchase earnedtime.monthly']);
+    expect(screen).toHavePathname('/settings');
+    expectText('Free trial');
+  });
+
+  test('Restore says what it found, and changes nothing when offline', async () => {
+    await tap('Restore');
+    expectText('There is no subscription to restore.');
+    fakeStoreKit.setStatus('active', 'earnedtime.yearly');
+    fakeStoreKit.online = false;
+    await tap('Restore');
+    expectText(RETRY);
+    expect(savedStatus()).toBe('none');
+    fakeStoreKit.online = true;
+    await tap('Restore');
+    expectText('Yearly plan');
+  });
+});
+
+describe('the paywall', () => {
+  beforeEach(() => seedOnboarded());
+
+  test("shows the store's prices and trial, and links to the privacy policy", async () => {
+    const open = jest.spyOn(require('expo-linking'), 'openURL').mockResolvedValue(true);
+    await launchApp('/paywall');
+    expectText('2 weeks free, then €24,99 / year');
+    expectText('2 weeks free, then €3,49 / month');
+    expect(screen.getByRole('link', { name: 'Terms of use' })).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('link', { name: 'Privacy policy' }));
+    expect(open).toHaveBeenCalledWith(PRIVACY_URL);
+    await tap('Not now');
+    expect(screen).toHavePathname('/');
+  });
+
+  test.each([
+    ['unreachable', { online: false }],
+    ['silent', { beforeRequest: () => new Promise(() => {}) }],
+    ['empty', { products: [] }],
+  ])('offers a retry when the store is %s', async (_, fault) => {
+    Object.assign(fakeStoreKit, fault);
+    await launchApp('/paywall');
+    await pass(10_000);
+    expectText(RETRY);
+    fakeStoreKit.wipe();
+    await tap('Try again');
+    expectText('€24,99 / year');
+  });
+
+  test('keeps a purchase that succeeds after the retry message', async () => {
+    await launchApp('/paywall');
+    fakeStoreKit.beforeRequest = () => new Promise((resolve) => setTimeout(resolve, 90_000));
+    await tap('Start free trial');
+    await pass(60_000);
+    expectText(RETRY);
+    expect(savedStatus()).toBe('none');
+    await pass(30_000);
+    expect(savedStatus()).toBe('trial');
+    expect(screen).toHavePathname('/');
+  });
+
+  test('closes when a pending purchase is approved', async () => {
+    fakeStoreKit.purchaseOutcome = 'pending';
+    await launchApp('/paywall');
+    await tap('Start free trial');
+    fakeStoreKit.setStatus('trial');
+    fakeStoreKit.announce();
+    await pass();
+    expect(screen).toHavePathname('/');
+  });
+});
+
+test('an expiry is noticed on foreground, and every app stays shielded', async () => {
+  fakeStoreKit.setStatus('active');
+  seedOnboarded();
+  seedSelection(['app:a', 'app:b']);
+  await launchApp('/settings');
+  await tap('Manage');
+  expect(fakeStoreKit.calls).toEqual(['manage']);
+  await setAppState('background');
+  fakeStoreKit.setStatus('expired');
+  await setAppState('active');
+  expectText('Subscription ended');
+  expect(['app:a', 'app:b'].every((app) => fakeScreenTime.isShielded(app))).toBe(true);
+});
