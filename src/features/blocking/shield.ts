@@ -48,11 +48,6 @@ export async function reconcileBlocking(): Promise<void> {
   await commitPendingPick().catch(leaveForNextTime);
 }
 
-/** Reads what Home needs for its first frame. */
-export function loadBlocking(): Promise<void> {
-  return withShield(loadRecords);
-}
-
 /** Applies a pick that was waiting behind the paywall as soon as there is a subscription. */
 export function watchBlocking(): () => void {
   const commit = () => void commitPendingPick().catch(leaveForNextTime);

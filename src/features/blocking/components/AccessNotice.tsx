@@ -1,5 +1,6 @@
 import { openSettings } from 'expo-linking';
 
+import { attempt } from '@/shared/ui/attempt';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
 import { useAttempt } from '@/shared/useAttempt';
@@ -38,7 +39,7 @@ export function AccessNotice({ onGranted }: Props) {
       message="Earned Time has no Screen Time access, so it can only hold your balance. Allowing it also keeps this phone's date and time automatic."
     >
       <Button label="Allow Screen Time" kind="secondary" busy={busy} onPress={() => run(ask)} />
-      <Button label="Open Settings" kind="plain" onPress={() => void openSettings()} />
+      <Button label="Open Settings" kind="plain" onPress={() => attempt(openSettings())} />
     </Notice>
   );
 }

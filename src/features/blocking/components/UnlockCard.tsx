@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 
 import { refundMinutes } from '@/features/balance/lib/spending';
 import type { ActiveUnlock } from '@/features/balance/types';
+import { attempt } from '@/shared/ui/attempt';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Figure } from '@/shared/ui/Figure';
 import { Text } from '@/shared/ui/Text';
-import { showToast } from '@/shared/ui/toast';
 
 import { useClocks } from '../hooks/useClocks';
 import { formatCountdown } from '../lib/format';
@@ -15,16 +15,13 @@ import { reconcileBlocking } from '../shield';
 import { relockNow } from '../unlock';
 import { ShieldState } from './ShieldState';
 
-// A toast, because a relock takes this card away even when its refund could not be saved yet.
-const report = (error: Error) => showToast(error.message);
-
 export function UnlockCard({ unlock }: { unlock: ActiveUnlock }) {
   const leftMs = remainingMs(unlock, useClocks());
   const refund = refundMinutes(unlock.minutesSpent, leftMs);
 
   const isOver = leftMs === 0;
   useEffect(() => {
-    if (isOver) reconcileBlocking().catch(report);
+    if (isOver) attempt(reconcileBlocking());
   }, [isOver]);
 
   return (
@@ -35,7 +32,7 @@ export function UnlockCard({ unlock }: { unlock: ActiveUnlock }) {
         label="Relock now"
         icon="lock"
         kind="secondary"
-        onPress={() => relockNow().catch(report)}
+        onPress={() => attempt(relockNow())}
       />
       <Text variant="caption" tone="muted" centered>
         {refund > 0 ? `Relock now to get ${refund} min back` : 'No whole minute is left to refund'}
