@@ -5,6 +5,7 @@ const PACKAGES_SHIPPED_UNCOMPILED = [
   '@shopify/react-native-skia',
   '@litertjs',
   'standard-navigation',
+  'vision-camera-resize-plugin',
 ];
 
 module.exports = {

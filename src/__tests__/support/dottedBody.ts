@@ -1,0 +1,118 @@
+// A body drawn as one coloured dot for each landmark, and two models that find the dots in their
+// input. The real models cannot be called synchronously outside a phone.
+const DOT_RADIUS = 7;
+const GREEN_STEP = 6;
+const HIPS = 33;
+const CROWN = 34;
+
+/** By BlazePose's landmark numbers, in a picture 480 pixels square. It leans, to be lopsided. */
+export const DOTS = {
+  0: [262, 95],
+  11: [290, 140],
+  12: [215, 135],
+  13: [330, 175],
+  14: [190, 190],
+  15: [350, 130],
+  16: [180, 240],
+  23: [265, 250],
+  24: [205, 245],
+  25: [280, 315],
+  26: [200, 320],
+  27: [275, 390],
+  28: [190, 385],
+  [HIPS]: [235, 248],
+  [CROWN]: [268, 65],
+};
+
+export const blankPicture = (width, height) => ({
+  width,
+  height,
+  pixels: new Uint8Array(width * height * 3),
+});
+
+/** `sourceOf` gives the number of the pixel to copy to each place. */
+function redraw({ pixels }, width, height, sourceOf) {
+  const drawn = blankPicture(width, height);
+  for (let y = 0, to = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, to += 3) {
+      const from = sourceOf(x, y) * 3;
+      drawn.pixels[to] = pixels[from];
+      drawn.pixels[to + 1] = pixels[from + 1];
+    }
+  }
+  return drawn;
+}
+
+export function drawBody(width, height) {
+  const picture = blankPicture(width, height);
+  for (const [index, [x, y]] of Object.entries(DOTS)) {
+    for (let row = y - DOT_RADIUS; row < y + DOT_RADIUS; row++) {
+      for (let column = x - DOT_RADIUS; column < x + DOT_RADIUS; column++) {
+        picture.pixels.set([255, Number(index) * GREEN_STEP], (row * width + column) * 3);
+      }
+    }
+  }
+  return picture;
+}
+
+export function mirrored(picture) {
+  const { width, height } = picture;
+  return redraw(picture, width, height, (x, y) => y * width + width - 1 - x);
+}
+
+export function turnedClockwise(picture, degrees) {
+  if (degrees % 360 === 0) return picture;
+  const { width, height } = picture;
+  const quarter = redraw(picture, height, width, (x, y) => (height - 1 - x) * width + y);
+  return turnedClockwise(quarter, degrees - 90);
+}
+
+export function scaledTo(picture, { width, height }) {
+  const nearest = (at) => (((at + 0.5) * picture.width) / width) | 0;
+  return redraw(picture, width, height, (x, y) => nearest(y) * picture.width + nearest(x));
+}
+
+/** The centre of each dot in a model's input, whose values run from `black` to 1. */
+function findDots(buffer, side, black) {
+  const values = new Float32Array(buffer);
+  if (values.length !== side * side * 3) throw new Error('The input has the wrong size.');
+  const sums = new Map();
+  for (let at = 0; at < side * side; at++) {
+    if (values[at * 3] !== 1) continue;
+    const index = Math.round((((values[at * 3 + 1] - black) / (1 - black)) * 255) / GREEN_STEP);
+    const [x, y, count] = sums.get(index) ?? [0, 0, 0];
+    sums.set(index, [x + (at % side) + 0.5, y + Math.floor(at / side) + 0.5, count + 1]);
+  }
+  return new Map([...sums].map(([index, [x, y, count]]) => [index, [x / count, y / count]]));
+}
+
+function detect([input]) {
+  const dots = findDots(input, 224, -1);
+  const boxes = new Float32Array(2254 * 12);
+  const logits = new Float32Array(2254).fill(-10);
+  if (dots.has(HIPS)) {
+    // The first anchor is at pixel (4, 4).
+    const [hips, crown] = [HIPS, CROWN].map((index) => dots.get(index).map((at) => at - 4));
+    boxes.set([...crown, 20, 20, ...hips, ...crown]);
+    logits[0] = 10;
+  }
+  return [boxes.buffer, logits.buffer];
+}
+
+function findLandmarks([input]) {
+  const dots = findDots(input, 256, 0);
+  const values = new Float32Array(39 * 5);
+  const heatmap = new Float32Array(64 * 64 * 39).fill(-20);
+  for (const [index, [x, y]] of dots) {
+    values.set([x, y, 0, 10, 10], index * 5);
+    heatmap[(Math.round(y / 4) * 64 + Math.round(x / 4)) * 39 + index] = 10;
+  }
+  const found = Float32Array.of(dots.size === Object.keys(DOTS).length ? 1 : 0);
+  const [mask, world] = [new Float32Array(1), new Float32Array(39 * 3)];
+  return [values, found, mask, heatmap, world].map(({ buffer }) => buffer);
+}
+
+export const DOT_MODELS = {
+  detector: { side: 224, run: detect },
+  landmarks: { side: 256, run: findLandmarks },
+};
