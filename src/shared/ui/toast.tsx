@@ -22,7 +22,8 @@ export function ToastHost() {
       </Card>
     ),
   };
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />;
+  // Without a type, the library keeps a hidden toast of its own, which can take focus.
+  return <Toast type="notice" config={config} topOffset={useSafeAreaInsets().top + space.sm} />;
 }
 
 const styles = StyleSheet.create({
