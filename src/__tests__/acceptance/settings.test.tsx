@@ -66,11 +66,11 @@ test('check 10: a session completed offline is sent once, with no personal field
   expect(endpoint.events()).toEqual([]);
 
   endpoint.server.behaviour = 'accept';
-  for (let seconds = 0; seconds < 30 && !queueIsEmpty(); seconds++) {
+  for (let seconds = 0; seconds < 30 && endpoint.events().length === 0; seconds++) {
     await pass(1000);
     await letSocketsRun();
   }
-  expect(queueIsEmpty()).toBe(true);
+  await until(queueIsEmpty);
   await killApp();
   await launchApp();
   await until(queueIsEmpty);

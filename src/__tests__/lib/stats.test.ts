@@ -1,6 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
-import { statsEndpoint } from '@/features/stats/lib/endpoint';
+import { endpointFault, statsEndpoint } from '@/features/stats/lib/endpoint';
 import { endOf, withEvent, withoutEventsBefore } from '@/features/stats/lib/outbox';
 import { setStatsEnabled, statsService, trackEvent } from '@/features/stats/stats';
 import { setPreferences } from '@/shared/preferences';
@@ -119,6 +119,7 @@ test.each([
 ])('the address %s is accepted: %s', (url, accepted) => {
   process.env.EXPO_PUBLIC_STATS_URL = url;
   expect(statsEndpoint()).toBe(accepted ? url : null);
+  expect(endpointFault() === null).toBe(accepted);
 });
 
 test('a late answer never removes an event that came after its batch', () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { stepsFor } from '@/features/onboarding/lib/steps';
 import { PRIVACY_URL } from '@/features/subscription/storeConfig';
 
 import { killApp, launchApp, pass, seedOnboarded, setAppState, tap } from '../support/app';
@@ -85,6 +86,10 @@ describe('onboarding', () => {
     expectText('Step 1 of 7');
   });
 
+  test('with no shield and no store, as on Android, it ends at the camera', () => {
+    expect(stepsFor({ canBlock: false, canBuy: false }).slice(3)).toEqual(['screenTime', 'camera']);
+  });
+
   test('someone who already subscribes sees no paywall', async () => {
     fakeStoreKit.setStatus('active');
     await launchApp();
@@ -115,7 +120,7 @@ describe.each(['accept', 'offline', 'hang'])('buying, with statistics on "%s"', 
 
   test('each outcome that is not a purchase leaves the status as it was', async () => {
     const outcomes = {
-      pending: /waiting for approval/,
+      pending: /Waiting for approval/,
       refused: /did not accept/,
       unverified: /did not accept/,
     };

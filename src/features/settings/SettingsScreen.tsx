@@ -14,7 +14,7 @@ import { HistoryRow } from './components/HistoryRow';
 import { Section } from './components/Section';
 import { SettingsSections } from './components/SettingsSections';
 import { type HistoryItem, useHistory } from './hooks/useHistory';
-import { describeEntry, describeUnlock } from './lib/historyWording';
+import { describeActiveUnlock, describeEntry } from './lib/historyWording';
 
 /** One virtualised list: the settings are its header and the history is its rows. */
 export function SettingsScreen() {
@@ -40,7 +40,7 @@ export function SettingsScreen() {
           <>
             <SettingsSections />
             <Section title="History">
-              {unlock && <HistoryRow {...describeUnlock(unlock.startedAt, unlock.minutesSpent)} />}
+              {unlock && <HistoryRow {...describeActiveUnlock(unlock)} />}
               {items?.length === 0 && !unlock && !failure && (
                 <Notice
                   icon="history"

@@ -11,7 +11,7 @@ import type { Entitlement } from './types';
 /** What the user is entitled to now. Held in memory, so a purchase counts even if saving fails. */
 export const useEntitlement = create<Entitlement>(() => NO_ENTITLEMENT);
 
-export const savedTrust = createStoredValue<Trust>({
+const savedTrust = createStoredValue<Trust>({
   key: 'entitlement',
   initial: { entitlement: NO_ENTITLEMENT, unverifiedMs: 0, countedAt: 0 },
   isValid: shape({ entitlement: isEntitlement, unverifiedMs: isNumber, countedAt: isNumber }),

@@ -8,13 +8,6 @@ const SHEET_PATIENCE_MS = 60_000;
 
 const RETRY_MESSAGE = 'The store did not answer. Check your connection and try again.';
 
-const OUTCOME_MESSAGES: Record<Purchase['outcome'], string | null> = {
-  purchased: null,
-  cancelled: null,
-  pending: 'The purchase is waiting for approval. Your plan starts as soon as it is approved.',
-  refused: 'The store did not accept the purchase. Your plan has not changed.',
-};
-
 /** Stops waiting for a slow store without stopping the request, so a late success still counts. */
 function orRetryMessage<T>(request: Promise<T>, patienceMs: number): Promise<T> {
   return new Promise((resolve, reject) => {
@@ -28,11 +21,10 @@ export function loadOffers(store: EntitlementService): Promise<Offer[]> {
   return orRetryMessage(store.getOffers(), LOAD_PATIENCE_MS);
 }
 
-/** Resolves with what to tell the user, if anything. */
-export function buyPlan(store: EntitlementService, plan: Plan): Promise<string | null> {
+export function buyPlan(store: EntitlementService, plan: Plan): Promise<Purchase['outcome']> {
   const request = store.startPurchase(plan).then(async (purchase) => {
     if (purchase.outcome === 'purchased') await acceptEntitlement(purchase.entitlement);
-    return OUTCOME_MESSAGES[purchase.outcome];
+    return purchase.outcome;
   });
   return orRetryMessage(request, SHEET_PATIENCE_MS);
 }

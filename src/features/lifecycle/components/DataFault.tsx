@@ -18,7 +18,8 @@ interface Props {
 /** Shown in place of the app, so that data that cannot be read never passes for a zero balance. */
 export function DataFault({ error, onRetry }: Props) {
   const advice =
-    (error instanceof StorageError && ADVICE[error.fault]) || 'Try again, or restart the phone.';
+    (error instanceof StorageError && ADVICE[error.fault]) ||
+    'Try again, or close the app and reopen it.';
   return (
     <Screen
       title="Earned Time"

@@ -1,7 +1,13 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ExerciseFigure } from '@/features/session/components/ExerciseFigure';
 import { StatsSwitch } from '@/features/stats/components/StatsSwitch';
+import { EXERCISE_NAMES, EXERCISES } from '@/shared/exercises';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Notice } from '@/shared/ui/Notice';
+import { Text } from '@/shared/ui/Text';
+import { space } from '@/theme/spacing';
 
 import { Panel, type StepProps } from './Panel';
 
@@ -32,11 +38,20 @@ export function EarnPanel({ onNext, ...step }: StepProps) {
       icon="arm-flex"
       title="Earn minutes, spend them later"
       paragraphs={[
-        'Do squats, pushups or a plank in front of the camera. Each rep, or each 10 seconds of plank, adds a minute to your balance. You can change those rates.',
-        'Spend minutes whenever you like. The shield comes back when they run out, and relocking early refunds the whole minutes you did not use.',
+        'Exercise in front of the camera, and every rep adds to your balance. You set the rates.',
+        'Spend minutes whenever you like. The shield comes back when they run out.',
       ]}
       footer={<Button label="Continue" onPress={onNext} />}
-    />
+    >
+      <Card style={styles.exercises}>
+        {EXERCISES.map((exercise) => (
+          <View key={exercise} style={styles.exercise}>
+            <ExerciseFigure exercise={exercise} width={72} tone="accent" />
+            <Text variant="caption">{EXERCISE_NAMES[exercise]}</Text>
+          </View>
+        ))}
+      </Card>
+    </Panel>
   );
 }
 
@@ -57,3 +72,8 @@ export function PrivacyPanel({ onNext, ...step }: StepProps) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  exercises: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+  exercise: { alignItems: 'center', gap: space.sm },
+});

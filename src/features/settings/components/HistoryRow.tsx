@@ -13,7 +13,7 @@ interface Props extends EntryWording {
   onDelete?: () => void;
 }
 
-export function HistoryRow({ title, time, change, earned, onDelete }: Props) {
+export function HistoryRow({ title, time, note, change, earned, onDelete }: Props) {
   return (
     <Card style={styles.row}>
       <View accessible style={styles.words}>
@@ -26,9 +26,9 @@ export function HistoryRow({ title, time, change, earned, onDelete }: Props) {
         <Text variant="caption" tone="muted">
           {time}
         </Text>
-        {!onDelete && (
-          <Text variant="caption" tone="accent">
-            Under way, so it cannot be deleted yet
+        {note && (
+          <Text variant="caption" tone="muted">
+            {note}
           </Text>
         )}
       </View>

@@ -1,21 +1,30 @@
 import moment from 'moment';
 
-import type { HistoryEntry } from '@/features/balance/types';
+import type { ActiveUnlock, HistoryEntry } from '@/features/balance/types';
 import { EXERCISE_NAMES } from '@/shared/exercises';
 import { formatCount, formatTenths } from '@/shared/format';
 
 export interface EntryWording {
   title: string;
   time: string;
+  note?: string;
   /** What it did to the balance. */
   change: string;
 }
 
-export function describeUnlock(startedAt: string, spent: number, refunded = 0): EntryWording {
+function describeUnlock(startedAt: string, spent: number, refunded: number): EntryWording {
   return {
-    title: `Unlock, ${spent} min${refunded > 0 ? ` (${refunded} refunded)` : ''}`,
+    title: `Unlock, ${spent} min`,
     time: moment(startedAt).format('lll'),
+    note: refunded > 0 ? `Relocked early, ${refunded} min refunded` : undefined,
     change: `${spent > refunded ? '−' : ''}${formatTenths((spent - refunded) * 10)} min`,
+  };
+}
+
+export function describeActiveUnlock({ startedAt, minutesSpent }: ActiveUnlock): EntryWording {
+  return {
+    ...describeUnlock(startedAt, minutesSpent, 0),
+    note: 'Under way, so it cannot be deleted yet',
   };
 }
 

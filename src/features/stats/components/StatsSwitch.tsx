@@ -4,14 +4,15 @@ import { preferences } from '@/shared/preferences';
 import { SwitchRow } from '@/shared/ui/SwitchRow';
 import { Text } from '@/shared/ui/Text';
 
+import { endpointFault } from '../lib/endpoint';
 import { outbox } from '../outbox';
 import { setStatsEnabled } from '../stats';
 
 export function StatsSwitch() {
   const enabled = preferences.useValue((value) => value.statsEnabled);
-  const [queueFault, setQueueFault] = useState<string | null>(null);
+  const [fault, setFault] = useState(endpointFault);
   useEffect(() => {
-    outbox.load().catch((error: Error) => setQueueFault(error.message));
+    outbox.load().catch((error: Error) => setFault(error.message));
   }, []);
 
   return (
@@ -22,9 +23,9 @@ export function StatsSwitch() {
         value={enabled}
         onSave={setStatsEnabled}
       />
-      {queueFault && (
+      {fault && (
         <Text variant="caption" tone="muted">
-          No statistics are being sent. {queueFault}
+          No statistics are being sent. {fault}
         </Text>
       )}
     </>

@@ -10,14 +10,16 @@ import { useColors } from '@/theme/useColors';
 
 import { useOffers } from '../hooks/useOffers';
 import { buyPlan } from '../purchases';
-import type { EntitlementService, Plan } from '../types';
+import type { EntitlementService, Plan, Purchase } from '../types';
 import { PlanOption } from './PlanOption';
+
+const REFUSED = 'The store did not accept the purchase. Your plan has not changed.';
 
 export function Plans({ store }: { store: EntitlementService }) {
   const { muted } = useColors();
   const { offers, failure, retry } = useOffers(store);
   const [plan, setPlan] = useState<Plan | null>(null);
-  const [outcome, setOutcome] = useState<string | null>(null);
+  const [outcome, setOutcome] = useState<Purchase['outcome'] | null>(null);
   const purchase = useAttempt();
 
   if (failure) {
@@ -49,7 +51,15 @@ export function Plans({ store }: { store: EntitlementService }) {
           />
         ))}
       </View>
-      <Failure message={purchase.failure ?? outcome} />
+      {outcome === 'pending' && (
+        <Notice
+          tone="warning"
+          icon="timer-sand"
+          title="Waiting for approval"
+          message="Your plan starts as soon as the purchase is approved."
+        />
+      )}
+      <Failure message={outcome === 'refused' ? REFUSED : purchase.failure} />
       <Button
         label={chosen.trial ? 'Start free trial' : 'Subscribe'}
         busy={purchase.busy}
