@@ -150,7 +150,7 @@ describe('spending', () => {
     swipe('increment');
     expect(slider()).toHaveAccessibilityValue({ min: 1, max: 6, now: 6, text: '6 minutes' });
     expect(screen.getByRole('button', { name: 'One minute more' })).toBeDisabled();
-    expectText(/leaves 0\.9 min/);
+    expectText(/Leaves 0\.9 min/);
 
     await slideTo(2);
     await tap('One minute less');

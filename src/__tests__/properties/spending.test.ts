@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { depositSession } from '@/features/balance/deposits';
 import { relockNow, startUnlock } from '@/features/blocking/unlock';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ledger } from '@/features/balance/ledger';
-import { MINUTE_MS, spendableMinutes } from '@/features/balance/lib/spending';
+import { MINUTE_MS, spendableMinutes, TENTHS_PER_MINUTE } from '@/features/balance/lib/spending';
 import { formatTenths } from '@/shared/format';
 import { goBack, goHome } from '@/shared/navigation';
 import { Button } from '@/shared/ui/Button';
@@ -60,8 +60,9 @@ export function SpendSheet() {
           <Figure label="Unlock for" value={String(minutes)} unit="min" size="hero" />
           <MinutesSlider minutes={minutes} max={max} onChange={setWanted} />
           <Text tone="muted" centered>
-            Locks again at {formatTimeOfDay(wallMs + minutes * MINUTE_MS)} · leaves{' '}
-            {formatTenths(balanceTenths - minutes * 10)} min
+            Locks again at {formatTimeOfDay(wallMs + minutes * MINUTE_MS)}
+            {'\n'}Leaves {formatTenths(balanceTenths - minutes * TENTHS_PER_MINUTE)} min in your
+            balance
           </Text>
         </>
       )}

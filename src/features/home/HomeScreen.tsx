@@ -37,6 +37,7 @@ export function HomeScreen() {
               onPress={() => router.navigate('/spend')}
             />
           )}
+          <PreviewApps />
         </>
       }
     >
@@ -50,11 +51,10 @@ export function HomeScreen() {
         />
       </Card>
       <ShieldCard />
-      <PreviewApps />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  balance: { flexGrow: 1, justifyContent: 'center', maxHeight: 240, paddingVertical: space.lg },
+  balance: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.lg },
 });

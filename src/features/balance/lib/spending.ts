@@ -2,7 +2,7 @@ import type { ActiveUnlock, Ledger, UnlockEntry } from '../types';
 
 export const MINUTE_MS = 60_000;
 const MAX_UNLOCK_MINUTES = 240;
-const TENTHS_PER_MINUTE = 10;
+export const TENTHS_PER_MINUTE = 10;
 
 // Time to come back and press Relock, so that two minutes of use are not charged as three.
 const RELOCK_GRACE_MS = 10_000;

@@ -21,7 +21,7 @@ export function PreviewApps() {
   return (
     <Card style={styles.card}>
       <Text variant="caption" tone="muted">
-        Pretend apps, for trying the shield in a browser
+        Pretend apps, to try the shield on
       </Text>
       <View style={styles.apps}>
         {PRETEND_APPS.map((app) => (
@@ -48,7 +48,7 @@ export function PreviewApps() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
+  card: { gap: space.sm, marginTop: space.sm },
   apps: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   app: { alignItems: 'center', gap: space.xs },
   tile: { padding: space.md - 2, borderRadius: radius.control },

@@ -26,8 +26,9 @@ export function UnlockCard({ unlock }: { unlock: ActiveUnlock }) {
 
   return (
     <Card>
-      <ShieldState isLocked={false} />
-      <Figure label="Time left" value={formatCountdown(leftMs)} />
+      <ShieldState isLocked={false}>
+        <Figure label="Time left" value={formatCountdown(leftMs)} />
+      </ShieldState>
       <Button
         label="Relock now"
         icon="lock"
