@@ -3,7 +3,8 @@ import { readHistoryPage } from '@/features/balance/history';
 import { ledger } from '@/features/balance/ledger';
 import { rates } from '@/features/balance/rates';
 import { selections } from '@/features/blocking/store';
-import { savedTrust } from '@/features/subscription/entitlement';
+import { outbox } from '@/features/stats/outbox';
+import { loadEntitlement, useEntitlement } from '@/features/subscription/entitlement';
 import { preferences } from '@/shared/preferences';
 
 import { fakeStorage } from '../support/fakeStorage';
@@ -37,9 +38,12 @@ const FIRST_RELEASE = {
   entitlement: `{"version":1,"value":{"entitlement":{"status":"trial","plan":"yearly",
     "expiresAt":"2027-01-08T07:00:00.000Z","lastVerifiedAt":"2027-01-04T08:00:00.000Z"},
     "unverifiedMs":0,"countedAt":1799049600000}}`,
+  stats: `{"version":1,"value":{"start":7,"events":[{"name":"screen_view","screen":"home",
+    "ts":"2027-01-04T08:00:00.000Z"}]}}`,
 };
 
 test('data saved by the first release opens, with nothing lost', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-05T08:00:00.000Z') });
   for (const [key, text] of Object.entries(FIRST_RELEASE)) {
     fakeStorage.values.set(key, text.padEnd(1025));
   }
@@ -61,5 +65,7 @@ test('data saved by the first release opens, with nothing lost', async () => {
     pending: { websiteCount: 1 },
   });
   expect(await preferences.load()).toMatchObject({ onboardingDone: true, statsEnabled: false });
-  expect((await savedTrust.load()).entitlement).toMatchObject({ status: 'trial', plan: 'yearly' });
+  expect((await outbox.load()).events).toMatchObject([{ screen: 'home' }]);
+  await loadEntitlement();
+  expect(useEntitlement.getState()).toMatchObject({ status: 'trial', plan: 'yearly' });
 });
