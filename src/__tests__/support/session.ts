@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { getDown, hold, stand } from '@/features/pose/scripted/moves';
+import { stand } from '@/features/pose/scripted/moves';
 
 import { launchApp, seedOnboarded, tap } from './app';
 import { fakeCamera } from './fakeCamera';
@@ -21,11 +21,6 @@ export async function openSession(name, preferences = {}) {
 export async function startSquats(preferences = {}) {
   await openSession('Squats', preferences);
   await fakeCamera.play(stand(READY_MS));
-}
-
-/** A script that spends the countdown getting into position for a floor exercise. */
-export function gettingReadyFor(move) {
-  return [stand(1500), getDown(move, 2500), hold(READY_MS - 4000)];
 }
 
 export function expectShown(label) {

@@ -45,6 +45,20 @@ export function SummaryScreen() {
           <Button label="Try again" onPress={payUnpaid} />
         </Notice>
       )}
+      {finished?.unattended && (
+        <Notice
+          icon="eye-off-outline"
+          title="Finished for you"
+          message="The camera saw nobody for 3 minutes."
+        />
+      )}
+      {reps === 0 && (
+        <Notice
+          icon="lightbulb-on-outline"
+          title={heldSeconds > 0 ? 'A rep is 10 s without a break' : 'No reps were counted'}
+          message={`${SETUPS[exercise].placement}\nBegin when the countdown ends.`}
+        />
+      )}
       <Card style={styles.result}>
         <ExerciseFigure exercise={exercise} width={FIGURE_WIDTH} tone={reps ? 'accent' : 'muted'} />
         <Figure
@@ -78,26 +92,17 @@ export function SummaryScreen() {
           </Card>
         )}
       </View>
-      {finished?.unattended && (
-        <Notice
-          icon="eye-off-outline"
-          title="Finished for you"
-          message="The camera saw nobody for 3 minutes."
-        />
-      )}
-      {reps === 0 && (
-        <Notice
-          icon="lightbulb-on-outline"
-          title={heldSeconds > 0 ? 'A rep is 10 s without a break' : 'No reps were counted'}
-          message={`${SETUPS[exercise].placement} Begin when the countdown ends.`}
-        />
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  result: { alignItems: 'center', paddingVertical: space.lg },
+  result: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.lg,
+  },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   figure: { flexGrow: 1, flexBasis: 128 },
 });

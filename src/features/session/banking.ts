@@ -66,3 +66,8 @@ export function bankSession(session: OpenSession, unattended: boolean): Promise<
   }));
   return payUnpaid();
 }
+
+/** For a reset, which a deposit that is still being retried must not outlive. */
+export function forgetSessions(): void {
+  useBanking.setState(useBanking.getInitialState());
+}

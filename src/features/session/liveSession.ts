@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
 import { rates } from '@/features/balance/rates';
@@ -58,12 +58,15 @@ export function startSession(exercise: Exercise): LiveSession {
     else if (after.status.kind === 'stopped' && after.state !== before.state) cuePlayer.stop();
   }
 
-  const ticker = setInterval(() => step(), TICK_MS);
   // "Inactive", as under a notification, is no pause: the camera keeps running.
-  const appState = AppState.addEventListener('change', (state) => {
+  function follow(state: AppStateStatus): void {
     if (state === 'background') step(coach.pause);
     if (state === 'active') step(coach.resume);
-  });
+  }
+
+  const ticker = setInterval(() => step(), TICK_MS);
+  const appState = AppState.addEventListener('change', follow);
+  follow(AppState.currentState);
 
   return {
     exercise,

@@ -17,8 +17,8 @@ import { SetupDrawing } from './SetupDrawing';
 const DRAWING_WIDTH = 256;
 
 const PROMISES: [IconName, string][] = [
-  ['human-handsup', 'It follows your joints to check each rep, live.'],
-  ['cellphone-lock', 'All of that happens on this device, even offline.'],
+  ['human-handsup', 'It follows your joints as you move.'],
+  ['cellphone-lock', 'It all happens on this device.'],
   ['image-off-outline', 'No picture is ever stored or sent.'],
 ];
 
@@ -54,7 +54,7 @@ export function CameraExplainer({ exercise, denied, onAllow }: Props) {
         <SetupDrawing exercise={exercise} width={DRAWING_WIDTH} />
       </Card>
       <Text variant="title" role="heading">
-        The camera counts your reps
+        Let the camera count
       </Text>
       {PROMISES.map(([icon, promise]) => (
         <View key={icon} style={styles.promise}>

@@ -8,9 +8,7 @@ export function CameraSettings() {
   const { request } = useCameraPermission();
   return (
     <>
-      <Text tone="muted">
-        Check that a webcam is connected, and allow it from the icon in the address bar.
-      </Text>
+      <Text tone="muted">Allow it from the icon in the browser&apos;s address bar.</Text>
       <Button label="Try again" onPress={() => attempt(request())} />
     </>
   );

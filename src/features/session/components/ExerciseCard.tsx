@@ -4,7 +4,6 @@ import { rates } from '@/features/balance/rates';
 import { type Exercise, EXERCISE_NAMES } from '@/shared/exercises';
 import { formatRate } from '@/shared/format';
 import { Card } from '@/shared/ui/Card';
-import { Icon } from '@/shared/ui/Icon';
 import { Tappable } from '@/shared/ui/Tappable';
 import { Text } from '@/shared/ui/Text';
 import { space } from '@/theme/spacing';
@@ -29,18 +28,12 @@ export function ExerciseCard({ exercise, onPress }: { exercise: Exercise; onPres
             {SETUPS[exercise].rule}
           </Text>
         </View>
-        <Icon name="chevron-right" tone="muted" />
       </Card>
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: space.lg,
-    paddingRight: space.sm,
-  },
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.lg },
   words: { flex: 1, gap: space.xs },
 });

@@ -11,7 +11,7 @@ type Part = LimbJoint | 'head' | 'toe';
 /** Every figure is drawn side-on in a box of this size, with the floor along its bottom edge. */
 export const FIGURE_BOX = { width: 100, height: 72 };
 
-export const FIGURES: Record<Exercise, Record<Part, Spot>> = {
+const FIGURES: Record<Exercise, Record<Part, Spot>> = {
   squat: {
     head: [43, 8],
     shoulder: [50, 21],
@@ -44,9 +44,10 @@ export const FIGURES: Record<Exercise, Record<Part, Spot>> = {
   },
 };
 
+const HEAD_SIZE = 14;
 const LIMB_WEIGHT = 6;
 const BONES: [from: Part, to: Part, weight: number][] = [
-  ['head', 'head', 14],
+  ['head', 'head', HEAD_SIZE],
   ['shoulder', 'hip', 9],
   ['shoulder', 'elbow', LIMB_WEIGHT],
   ['elbow', 'wrist', LIMB_WEIGHT],
@@ -64,13 +65,16 @@ interface Props {
 export function ExerciseFigure({ exercise, width, tone }: Props) {
   const figure = FIGURES[exercise];
   const unit = width / FIGURE_BOX.width;
+  // Only as tall as the figure, so that one lying down can be centred too.
+  const top = figure.head[1] - HEAD_SIZE / 2;
+  const spot = (part: Part): Spot => [figure[part][0], figure[part][1] - top];
   return (
-    <View aria-hidden style={{ width, height: FIGURE_BOX.height * unit }}>
+    <View aria-hidden style={{ width, height: (FIGURE_BOX.height - top) * unit }}>
       {BONES.map(([from, to, weight]) => (
         <Stroke
           key={from + to}
-          from={figure[from]}
-          to={figure[to]}
+          from={spot(from)}
+          to={spot(to)}
           weight={weight}
           unit={unit}
           tone={tone}

@@ -6,6 +6,7 @@ import { useSessionLayout } from '../hooks/useSessionLayout';
 
 /** These words start out larger than the system's large sizes, so they need to grow only a little. */
 const MAX_TEXT_SCALE = 1.2;
+const MIN_FONT_SIZE = 14;
 
 interface Props extends ComponentProps<typeof Text> {
   size: number;
@@ -13,7 +14,7 @@ interface Props extends ComponentProps<typeof Text> {
 
 /** Words to be read from across a room, sized to the window. */
 export function FarText({ size, style, ...rest }: Props) {
-  const fontSize = Math.round(size * useSessionLayout().scale);
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * useSessionLayout().scale));
   return (
     <Text
       variant="title"

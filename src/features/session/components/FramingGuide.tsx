@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { EXERCISE_RULES } from '@/features/counting/exercises';
 import { Icon } from '@/shared/ui/Icon';
-import { Text } from '@/shared/ui/Text';
 import { radius, space } from '@/theme/spacing';
 import { useColors } from '@/theme/useColors';
 
@@ -15,23 +14,36 @@ import { FarText } from './FarText';
 import { SetupDrawing } from './SetupDrawing';
 
 const DRAWING_WIDTH = 280;
+/** Any larger, and the words would hide the picture that they are about. */
+const MAX_TEXT_SCALE = 1.4;
 
 /** Where to put the phone and how to stand, with a tick for each needed joint that is in view. */
 export function FramingGuide({ session }: { session: LiveSession }) {
   const { exercise } = session;
   const colors = useColors();
-  const { scale, panelWidth } = useSessionLayout();
+  const { landscape, scale, panelWidth } = useSessionLayout();
   const missing = useScene(session, (scene) => scene.missing);
-  const { distance, placement } = SETUPS[exercise];
+  const { phone, distance, placement } = SETUPS[exercise];
   return (
     <View style={styles.guide}>
       <SetupDrawing
         exercise={exercise}
         width={Math.min(DRAWING_WIDTH * scale, panelWidth - 2 * space.md)}
       />
-      <Text variant="strong" centered aria-label={`${placement} Keep ${distance} away.`}>
+      <FarText
+        size={17}
+        variant="strong"
+        centered
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        aria-label={`${placement} Keep ${distance} away.`}
+      >
         {placement}
-      </Text>
+      </FarText>
+      {phone === 'sideways' && !landscape && (
+        <FarText size={14} variant="caption" tone="muted" centered>
+          Screen not turning? Switch off rotation lock.
+        </FarText>
+      )}
       <View style={styles.joints}>
         {EXERCISE_RULES[exercise].joints.map((joint) => {
           const name = `${capitalise(joint)}s`;

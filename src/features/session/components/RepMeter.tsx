@@ -48,7 +48,7 @@ export function RepMeter({ session }: { session: LiveSession }) {
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.accent }, sliding]}
       />
-      {!isHold && <View style={[styles.deepEnough, { backgroundColor: colors.background }]} />}
+      {!isHold && <View style={[styles.deepEnough, { backgroundColor: colors.surface }]} />}
     </View>
   );
 }

@@ -26,13 +26,13 @@ function isSettingUp({ state, reps, heldSeconds }: Scene): boolean {
  */
 export function SessionOverlay({ session }: { session: LiveSession }) {
   const colors = useColors();
-  const { landscape, scale, borderWidth, padding, panelWidth } = useSessionLayout();
-  const status = useScene(session, (scene) => scene.status);
+  const { landscape, scale, border, padding, panelWidth } = useSessionLayout();
+  const kind = useScene(session, ({ status }) => status.kind);
   const settingUp = useScene(session, isSettingUp);
 
   const panel = (
     <ScrollView
-      style={[styles.panel, landscape && styles.fill, { backgroundColor: colors.background }]}
+      style={[styles.panel, landscape && styles.fill, { backgroundColor: colors.surface }]}
       contentContainerStyle={styles.panelContent}
       alwaysBounceVertical={false}
     >
@@ -59,13 +59,14 @@ export function SessionOverlay({ session }: { session: LiveSession }) {
       <View
         style={[
           StyleSheet.absoluteFill,
-          { borderWidth, borderColor: colors[STATUS_LOOKS[status.kind].border] },
+          border,
+          { borderColor: colors[STATUS_LOOKS[kind].border] },
         ]}
       />
       {landscape ? (
         <View style={[styles.fill, styles.row, padding]}>
           <View style={styles.fill}>
-            <StatusBanner status={status} />
+            <StatusBanner session={session} />
             <StatusSymbol session={session} />
           </View>
           <View style={[styles.column, { width: panelWidth }]}>
@@ -78,7 +79,7 @@ export function SessionOverlay({ session }: { session: LiveSession }) {
           <View style={styles.fill}>
             {panel}
             <StatusSymbol session={session} />
-            <StatusBanner status={status} />
+            <StatusBanner session={session} />
           </View>
           {finish}
         </View>

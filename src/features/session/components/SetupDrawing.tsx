@@ -72,7 +72,7 @@ export function SetupDrawing({ exercise, width }: { exercise: Exercise; width: n
       >
         {distance}
       </Text>
-      <View style={[styles.placed, { left: FIGURE_LEFT * unit }]}>
+      <View style={[styles.placed, { right: 0, bottom: (BOX.height - FIGURE_BOX.height) * unit }]}>
         <ExerciseFigure exercise={exercise} width={FIGURE_BOX.width * unit} tone="accent" />
       </View>
     </View>

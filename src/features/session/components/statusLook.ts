@@ -11,13 +11,14 @@ interface Look {
   ink: Tone;
 }
 
+const IDLE = { border: 'muted', fill: 'muted', ink: 'background' } as const;
 const WAITING = { border: 'text', fill: 'text', ink: 'background' } as const;
 
 export const STATUS_LOOKS: Record<StatusKind, Look> = {
-  starting: { symbol: 'camera', border: 'muted', fill: 'raised', ink: 'text' },
-  stopped: { symbol: 'pause', border: 'muted', fill: 'raised', ink: 'text' },
+  starting: { ...IDLE, symbol: 'camera' },
+  stopped: { ...IDLE, symbol: 'pause' },
   placing: { ...WAITING, symbol: 'account-search' },
-  countdown: { ...WAITING, symbol: 'timer-sand' },
+  countdown: { ...WAITING, symbol: 'timer-outline' },
   counting: { symbol: 'check-circle', border: 'accent', fill: 'accent', ink: 'onAccent' },
   hint: { ...WAITING, symbol: 'alert-circle', border: 'accent' },
   lost: { symbol: 'eye-off', border: 'warning', fill: 'warning', ink: 'onWarning' },

@@ -1,9 +1,24 @@
 import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
 
+import { earnedTenths } from '@/features/balance/lib/earning';
 import type { Exercise } from '@/shared/exercises';
+import { formatTenths } from '@/shared/format';
+import { showToast } from '@/shared/ui/toast';
 
+import { payUnpaid, useBanking } from '../banking';
 import { type LiveSession, startSession } from '../liveSession';
+
+/** Stands in for the Summary when a link or the browser's Back has gone somewhere else. */
+async function reportDeposit(): Promise<void> {
+  await payUnpaid();
+  const { finished, failure } = useBanking.getState();
+  if (!finished) return;
+  const minutes = `${formatTenths(earnedTenths(finished))} min`;
+  showToast(
+    failure ? `Your ${minutes} is not in your balance yet. ${failure}` : `Deposited ${minutes}.`
+  );
+}
 
 /** A session that lasts while the screen is in front. Leaving it in any way acts as Finish. */
 export function useLiveSession(exercise: Exercise): LiveSession | null {
@@ -27,7 +42,9 @@ export function useLiveSession(exercise: Exercise): LiveSession | null {
       return () => {
         stopWatching();
         stopGuarding();
+        const { state, reps } = live.scene.getState();
         live.finish();
+        if (state !== 'finished' && reps > 0) void reportDeposit();
       };
     }, [exercise, navigation])
   );

@@ -7,12 +7,13 @@ import { space } from '@/theme/spacing';
 /** The sizes in the Session screen's components are for a window of this size. */
 const DRAWN_FOR = { short: 390, long: 780 };
 const BORDER_WIDTH = 10;
+const SCREEN_CORNER = 48;
 const PANEL_SHARE_IN_LANDSCAPE = 0.38;
 
 export interface SessionLayout {
   landscape: boolean;
   scale: number;
-  borderWidth: number;
+  border: { borderWidth: number; borderRadius: number };
   /** Clear of the border, the notch and the system's bars. */
   padding: Record<`padding${'Top' | 'Right' | 'Bottom' | 'Left'}`, number>;
   panelWidth: number;
@@ -30,7 +31,8 @@ export function useSessionLayout(): SessionLayout {
   return {
     landscape,
     scale,
-    borderWidth,
+    // A phone with a home bar has a rounded screen, which would cut off a square border's corners.
+    border: { borderWidth, borderRadius: insets.bottom > 0 ? SCREEN_CORNER : 0 },
     padding: {
       paddingTop: clear(insets.top),
       paddingRight: clear(insets.right),

@@ -69,7 +69,8 @@ export function createCameraWatch(startedAt: number): CameraWatch {
       lastFrameAt = now;
       stallsAt = now + STALLED_AFTER_MS;
       restartAt = null;
-      if (trouble) recoversAt = Math.min(recoversAt, now + RECOVERED_AFTER_MS);
+      recoversAt = Math.min(recoversAt, now + RECOVERED_AFTER_MS);
+      if (now >= recoversAt) trouble = null;
     },
     resume(now) {
       if (trouble) restart(now);
@@ -78,11 +79,9 @@ export function createCameraWatch(startedAt: number): CameraWatch {
       starting = true;
     },
     read(now) {
-      const live = now - lastFrameAt <= LIVE_WITHIN_MS;
-      if (live && now >= recoversAt) trouble = null;
       if (now >= stallsAt) fail('stalled', now);
       if (restartAt !== null && now >= restartAt) restart(now);
-      return { trouble, starting, live, restarts };
+      return { trouble, starting, restarts, live: now - lastFrameAt <= LIVE_WITHIN_MS };
     },
   };
 }

@@ -62,7 +62,7 @@ export function createCoach(exercise: Exercise, startedAt: number): Coach {
         view.state === 'active' &&
         previous?.status.kind === 'lost' &&
         previous.reps === view.reps &&
-        guide.isShaky();
+        guidance.shaky;
       const state = stillShaky ? 'lostSight' : view.state;
       const status = chooseStatus({ view: { state, hint }, camera, guidance, joints });
       previous = { ...view, status, camera, missing: guidance.missing };

@@ -1,44 +1,49 @@
-import { isSeen, SIDES } from '@/features/counting/lib/body';
+import { isSeen, MIN_CONFIDENCE, SIDES } from '@/features/counting/lib/body';
 import { distance } from '@/features/counting/lib/geometry';
-import type { Keypoint, LimbJoint, PoseFrame, Size } from '@/features/pose/types';
+import type { Keypoint, LimbJoint, PoseFrame, Side, Size } from '@/features/pose/types';
 
 /** What would bring the user well into the picture. Left and right are as the preview shows them. */
 export type Fix = 'left' | 'right' | 'tiltUp' | 'tiltDown' | 'sideways' | 'back' | 'closer';
 
+/**
+ * How sure the model is of the needed joints. 'fading' has lost one by a little while others are
+ * clear, as baggy clothes do; 'faint' has lost one by a little with none clear, as dim light does.
+ */
+export type Clarity = 'clear' | 'fair' | 'fading' | 'faint' | 'hidden';
+
 export interface Framing {
   /** The needed joints that are not seen, on the side of the body that shows best. */
   missing: LimbJoint[];
-  /** The confidence of the weakest needed joint on that side. */
-  confidence: number;
+  clarity: Clarity;
   fix: Fix | null;
 }
 
+const FAINT_CONFIDENCE = 0.35;
+const CLEAR_CONFIDENCE = 0.65;
 /** A lone point says too little about where a body is. */
-const MIN_SEEN_POINTS = 2;
+const MIN_POINTS = 2;
 // Shares of the picture. Hands and knees on the floor sit near its bottom edge all the time.
 const SIDE_MARGIN = 0.07;
 const END_MARGIN = 0.025;
+/** A user who was warned must get further in than this, or the warning would come and go. */
+const EXTRA_MARGIN_ONCE_WARNED = 0.025;
 /** A body that spans more than this cannot be moved clear of both edges. */
 const MAX_SPAN = 0.8;
-/** A trunk shorter than this share of the long side is too few pixels for the model. */
-const MIN_TRUNK = 0.07;
+/** A body that reaches across less of the long side than this is too few pixels for the model. */
+const MIN_REACH = 0.2;
 
 const spanOf = (values: number[]): number => Math.max(...values) - Math.min(...values);
 
-function pointsOf(frame: PoseFrame, side: string, joints: LimbJoint[]): Keypoint[] {
-  return joints.flatMap((joint) =>
-    frame.keypoints.filter(({ name }) => name === `${side}_${joint}`)
-  );
-}
-
-/** The way to move for a body at an edge. It uses the model's guesses beyond the picture too. */
-function edgeFix(needed: Keypoint[], frame: PoseFrame, { width, height }: Size): Fix | null {
-  const atLeft = needed.some(({ x }) => x < width * SIDE_MARGIN);
-  const atRight = needed.some(({ x }) => x > width * (1 - SIDE_MARGIN));
-  const atTop = needed.some(({ y }) => y < height * END_MARGIN);
-  const atBottom = needed.some(({ y }) => y > height * (1 - END_MARGIN));
+/** Goes by the model's guesses for joints beyond the picture too. */
+function findFix(needed: Keypoint[], frame: PoseFrame, size: Size, warned: boolean): Fix | null {
+  const { width, height } = size;
+  const extra = warned ? EXTRA_MARGIN_ONCE_WARNED : 0;
+  const atLeft = needed.some(({ x }) => x / width < SIDE_MARGIN + extra);
+  const atRight = needed.some(({ x }) => 1 - x / width < SIDE_MARGIN + extra);
+  const atTop = needed.some(({ y }) => y / height < END_MARGIN + extra);
+  const atBottom = needed.some(({ y }) => 1 - y / height < END_MARGIN + extra);
   const aboveTheFeet = frame.keypoints.filter(({ name }) => !name.endsWith('ankle'));
-  const wide = spanOf(needed.map(({ x }) => x));
+  const wide = spanOf(aboveTheFeet.map(({ x }) => x));
   const tall = spanOf(aboveTheFeet.map(({ y }) => y));
 
   if ((atLeft || atRight) && wide > width * MAX_SPAN) {
@@ -47,38 +52,44 @@ function edgeFix(needed: Keypoint[], frame: PoseFrame, { width, height }: Size):
   if ((atTop || atBottom) && tall > height * MAX_SPAN) return 'back';
   if (atLeft || atRight) return atLeft === Boolean(frame.previewFlipped) ? 'left' : 'right';
   if (atTop) return 'tiltUp';
-  return atBottom ? 'tiltDown' : null;
+  if (atBottom) return 'tiltDown';
+
+  const reach = frame.keypoints.flatMap((a) => frame.keypoints.map((b) => distance(a, b)));
+  return Math.max(...reach) < Math.max(width, height) * MIN_REACH ? 'closer' : null;
 }
 
-function isFar(frame: PoseFrame, side: string, { width, height }: Size): boolean {
-  const [shoulder, hip, knee] = pointsOf(frame, side, ['shoulder', 'hip', 'knee']);
-  if (!knee) return false;
-  // Head-on, a trunk or a thigh can point at the camera, but the arm still shows its length.
-  const reach = Math.max(...frame.keypoints.map((point) => distance(shoulder, point)));
-  return Math.max(distance(shoulder, hip), reach / 3) < Math.max(width, height) * MIN_TRUNK;
+function clarityOf(confidences: number[]): Clarity {
+  const weakest = Math.min(...confidences);
+  if (weakest >= CLEAR_CONFIDENCE) return 'clear';
+  if (weakest >= MIN_CONFIDENCE) return 'fair';
+  if (weakest < FAINT_CONFIDENCE) return 'hidden';
+  return Math.max(...confidences) >= CLEAR_CONFIDENCE ? 'fading' : 'faint';
 }
 
 /** How one frame holds the joints that an exercise needs. Null when it shows nobody. */
-export function readFraming(frame: PoseFrame, joints: LimbJoint[]): Framing | null {
-  const { size } = frame;
-  if (frame.keypoints.filter((point) => isSeen(point, size)).length < MIN_SEEN_POINTS) return null;
+export function readFraming(frame: PoseFrame, joints: LimbJoint[], warned = false): Framing | null {
+  const { keypoints, size } = frame;
+  const made = keypoints.filter(({ confidence }) => confidence >= FAINT_CONFIDENCE);
+  if (made.length < MIN_POINTS) return null;
 
-  const [best] = SIDES.map((side): Framing => {
-    const needed = pointsOf(frame, side, joints);
-    const seen = needed.filter((point) => isSeen(point, size)).map(({ name }) => name);
-    return {
-      missing: joints.filter((joint) => !seen.includes(`${side}_${joint}`)),
-      confidence: needed.length < joints.length ? 0 : Math.min(...needed.map((p) => p.confidence)),
-      fix: size
-        ? (edgeFix(needed, frame, size) ?? (isFar(frame, side, size) ? 'closer' : null))
-        : null,
+  function readSide(side: Side) {
+    const points = joints.map((joint) => keypoints.find(({ name }) => name === `${side}_${joint}`));
+    const confidences = points.map((point) => point?.confidence ?? 0);
+    const placed = points.filter((point) => point !== undefined);
+    const framing: Framing = {
+      missing: joints.filter((_, at) => !(points[at] && isSeen(points[at], size))),
+      clarity: clarityOf(confidences),
+      fix: size ? findFix(placed, frame, size, warned) : null,
     };
-  }).sort(
-    // Either side is enough for counting, so the better one speaks for the body.
+    return { framing, weakest: Math.min(...confidences) };
+  }
+
+  // Either side is enough for counting, so the better one speaks for the body.
+  const [best] = SIDES.map(readSide).sort(
     (a, b) =>
-      a.missing.length - b.missing.length ||
-      Number(a.fix !== null) - Number(b.fix !== null) ||
-      b.confidence - a.confidence
+      a.framing.missing.length - b.framing.missing.length ||
+      Number(a.framing.fix !== null) - Number(b.framing.fix !== null) ||
+      b.weakest - a.weakest
   );
-  return best;
+  return best.framing;
 }

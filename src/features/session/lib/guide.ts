@@ -1,4 +1,3 @@
-import { MIN_CONFIDENCE } from '@/features/counting/lib/body';
 import type { LimbJoint, PoseFrame } from '@/features/pose/types';
 
 import { type Fix, type Framing, readFraming } from './framing';
@@ -11,21 +10,20 @@ export interface Guidance {
   cause: Cause | null;
   /** The needed joints that are out of view. */
   missing: LimbJoint[];
+  /** True while a body that is in the picture keeps fading in and out. */
+  shaky: boolean;
 }
 
 export interface Guide {
   see(frame: PoseFrame, now: number): void;
-  /** Steady enough to show: call it as time passes, frames or none. */
+  /** Steady enough to show. Call it as time passes, frames or none. */
   read(now: number): Guidance;
-  /** True while a body that is in the picture keeps fading in and out. */
-  isShaky(): boolean;
 }
 
+type Sighting = Framing & { at: number };
+
 const DARK_BRIGHTNESS = 0.15;
-// Between these, a joint is there but the model is unsure of it.
-const FAINT_CONFIDENCE = 0.35;
-const CLEAR_CONFIDENCE = 0.65;
-// Sight is shaky from this many frames lost to faintness, until they age or the body is clear.
+// Sight is shaky from this many near misses, until they age or the body stays clear.
 const SHAKY_FRAMES = 3;
 const SHAKY_FOR_MS = 3000;
 const CLEAR_AFTER_MS = 500;
@@ -38,45 +36,47 @@ const FORGET_AFTER_MS = 15_000;
 export function createGuide(joints: LimbJoint[]): Guide {
   const steadyCause = createSteady<Cause | null>(null);
   const steadyMissing = createSteady(joints);
-  let last: (Framing & { at: number }) | null = null;
-  let dark = false;
-  let faintAt: number[] = [];
+  let last: Sighting | null = null;
+  let nearMisses: Sighting[] = [];
   let unclearAt = -Infinity;
+  let dark = false;
+  let cause: Cause | null = null;
 
-  const isShaky = (): boolean => faintAt.length >= SHAKY_FRAMES;
-
-  function noteFaintness({ confidence, fix }: Framing, now: number): void {
-    if (confidence < CLEAR_CONFIDENCE) unclearAt = now;
-    if (now - unclearAt >= CLEAR_AFTER_MS) faintAt = [];
-    const faint = confidence >= FAINT_CONFIDENCE && confidence < MIN_CONFIDENCE;
+  function noteClarity(sighting: Sighting): void {
+    const { clarity, fix, at } = sighting;
+    if (clarity !== 'clear') unclearAt = at;
+    if (at - unclearAt >= CLEAR_AFTER_MS) nearMisses = [];
     // Any joint fades as it nears an edge, in the best of light.
-    if (faint && fix === null) faintAt.push(now);
+    if ((clarity === 'faint' || clarity === 'fading') && fix === null) nearMisses.push(sighting);
   }
 
-  function findCause(now: number, gone: boolean): Cause | null {
+  function findCause(present: Sighting | null, shaky: boolean, now: number): Cause | null {
     if (last?.fix && now - last.at < FORGET_AFTER_MS) return last.fix;
-    if (isShaky()) return dark ? 'dark' : 'faint';
-    if (!gone && last?.missing.length === 0) return null;
+    if (!shaky && present?.missing.length === 0) return null;
     if (dark) return 'dark';
-    return gone ? null : 'hidden';
+    if (!present) return null;
+    const faint = nearMisses.filter(({ clarity }) => clarity === 'faint');
+    return shaky && faint.length > nearMisses.length / 2 ? 'faint' : 'hidden';
   }
 
   return {
-    isShaky,
     see(frame, now) {
       dark = (frame.brightness ?? 1) < DARK_BRIGHTNESS;
-      const framing = readFraming(frame, joints);
+      const framing = readFraming(frame, joints, cause !== null);
       if (!framing) return;
       last = { ...framing, at: now };
-      noteFaintness(framing, now);
+      noteClarity(last);
     },
     read(now) {
-      faintAt = faintAt.filter((at) => now - at < SHAKY_FOR_MS);
+      nearMisses = nearMisses.filter(({ at }) => now - at < SHAKY_FOR_MS);
       const present = last && now - last.at < GONE_AFTER_MS ? last : null;
-      return {
-        cause: steadyCause(findCause(now, !present), now),
-        missing: steadyMissing(present?.missing ?? joints, now),
-      };
+      const shaky = present !== null && nearMisses.length >= SHAKY_FRAMES;
+      // A joint that comes and goes is named as missing throughout, so that the words hold still.
+      const missing = shaky
+        ? joints.filter((joint) => nearMisses.some((miss) => miss.missing.includes(joint)))
+        : (present?.missing ?? joints);
+      cause = steadyCause(findCause(present, shaky, now), now);
+      return { cause, missing: steadyMissing(missing, now), shaky };
     },
   };
 }

@@ -14,18 +14,18 @@ export const SETUPS: Record<Exercise, Setup> = {
     phone: 'upright',
     distance: '2.5 m',
     rule: 'Half squats count too',
-    placement: 'Prop the phone upright. Stand facing it or side-on.',
+    placement: 'Prop the phone upright.\nStand facing it or side-on.',
   },
   pushup: {
     phone: 'sideways',
     distance: '2 m',
     rule: 'On toes, knees or an incline',
-    placement: 'Prop the phone on its side. Get down side-on to it.',
+    placement: 'Prop the phone on its side.\nGet down side-on to it.',
   },
   plank: {
     phone: 'sideways',
     distance: '2 m',
     rule: 'On forearms or hands',
-    placement: 'Prop the phone on its side. Hold side-on to it.',
+    placement: 'Prop the phone on its side.\nHold side-on to it.',
   },
 };

@@ -51,7 +51,9 @@ export function chooseStatus({ view, camera, guidance, joints }: Situation): Sta
   if (view.state === 'lostSight') {
     return guided('lost', LOST_SIGHT_BANNER, findingLine(guidance, joints));
   }
-  if (view.hint) return plain('hint', view.hint);
+  // Joints that shake in poor light look like bad form, and only more light would help.
+  const poorlyLit = guidance.cause === 'dark' || guidance.cause === 'faint';
+  if (view.hint && !poorlyLit) return plain('hint', view.hint);
   return guided('counting', 'Counting', warningLine(guidance));
 }
 

@@ -47,7 +47,7 @@ export function findingLine({ cause, missing }: Guidance, needed: LimbJoint[]): 
   return cutOff ? `${outOfView}. ${REMEDIES[cause]}` : REMEDIES[cause];
 }
 
-/** The line for a user who is still seen, but may not be for long. */
+/** The line for a user who is still seen, but may not be for long. Far is fine while it works. */
 export function warningLine({ cause }: Guidance): string | null {
-  return cause === null || cause === 'hidden' ? null : REMEDIES[cause];
+  return cause === null || cause === 'hidden' || cause === 'closer' ? null : REMEDIES[cause];
 }
