@@ -5,6 +5,9 @@ import { angleAt, angleIn3D, distance, mostOfKnown } from './geometry';
 
 export const ARM_JOINTS = ['shoulder', 'elbow', 'wrist'] as const;
 
+/** An elbow this many degrees straighter in the picture than in 3D bends along the line of sight. */
+const HIDDEN_BEND = 40;
+
 export interface Arm {
   side: Side;
   shoulder: Point;
@@ -12,7 +15,7 @@ export interface Arm {
   length: number;
   /** The elbow's angle in the picture. The 3D pose seldom bends an elbow as far as it goes. */
   bend: number;
-  /** The wider of its angles in the picture and in 3D: at a slant, neither reaches straight alone. */
+  /** The wider of that and its angle in 3D: at a slant, neither reaches straight alone. */
   extension: number;
 }
 
@@ -21,8 +24,10 @@ export function measureArms(body: Body): Arm[] {
     const limbs = body[side];
     if (!hasJoints(limbs, ARM_JOINTS)) return [];
     const { shoulder, elbow, wrist } = limbs;
-    const bend = angleAt(shoulder, elbow, wrist);
-    const extension = mostOfKnown([bend, angleIn3D(shoulder, elbow, wrist)]);
+    const [flat, solid] = [angleAt(shoulder, elbow, wrist), angleIn3D(shoulder, elbow, wrist)];
+    const bend = flat - solid > HIDDEN_BEND ? solid : flat;
+    if (Number.isNaN(bend)) return [];
+    const extension = mostOfKnown([bend, solid]);
     const length = distance(shoulder, elbow) + distance(elbow, wrist);
     return { side, shoulder, wrist, length, bend, extension };
   });

@@ -1,6 +1,6 @@
 import type { LimbJoint } from '@/features/pose/types';
 
-import { type Body, sidesWith } from './body';
+import { type Body, shoulderWidth, sidesWith } from './body';
 import { centre, distance, mean, median } from './geometry';
 
 const BONES: [LimbJoint, LimbJoint][] = [
@@ -15,15 +15,16 @@ const STEADY_JOINTS: LimbJoint[] = ['shoulder', 'hip', 'knee', 'ankle'];
 // What one person can do between two frames. Distances are in lengths of their longest bone.
 const MAX_SHIFT = 0.8;
 const MAX_SHIFT_PER_SECOND = 3;
-const MAX_GROWTH = 1.35;
+const MAX_GROWTH = 1.2;
 const MAX_GROWTH_PER_SECOND = 0.3;
 // A longer gap would excuse any jump, and a user who is exercising stays near one spot.
 const MAX_EXCUSED_SECONDS = 0.25;
 
 function boneLengths(body: Body): number[] {
-  return BONES.map(([from, to]) =>
-    mean(sidesWith(body, [from, to]).map((limbs) => distance(limbs[from], limbs[to])))
+  const limbs = BONES.map(([from, to]) =>
+    mean(sidesWith(body, [from, to]).map((side) => distance(side[from], side[to])))
   );
+  return [...limbs, shoulderWidth(body)];
 }
 
 function jointShifts(before: Body, now: Body): number[] {
@@ -38,10 +39,12 @@ function jointShifts(before: Body, now: Body): number[] {
 export function isSamePerson(before: Body, now: Body): boolean {
   const seconds = Math.min((now.ts - before.ts) / 1000, MAX_EXCUSED_SECONDS);
   const [was, is] = [boneLengths(before), boneLengths(now)];
-  const growth = median(is.map((length, bone) => length / was[bone]).filter(Number.isFinite));
+  const growths = is.map((length, bone) => length / was[bone]).filter(Number.isFinite);
+  // A bone that turns toward the camera changes length at once, so they must all have changed.
+  const growth = Math.max(Math.min(...growths), 1 / Math.max(...growths));
   const shift = median(jointShifts(before, now)) / Math.max(...was.filter(Number.isFinite));
   return (
     shift <= MAX_SHIFT + MAX_SHIFT_PER_SECOND * seconds &&
-    Math.max(growth, 1 / growth) <= MAX_GROWTH + MAX_GROWTH_PER_SECOND * seconds
+    growth <= MAX_GROWTH + MAX_GROWTH_PER_SECOND * seconds
   );
 }

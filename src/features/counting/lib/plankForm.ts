@@ -22,6 +22,7 @@ export interface PlankForm {
 
 /** A forearm steeper than this is off the floor, as in a high plank. */
 const STEEP_FOREARM = 45;
+const TRUNK_OVER_SHOULDERS = 1.3;
 /** Seen head-on, any body is a straight line in the picture, so the 3D pose must not disagree. */
 const MAX_DISAGREEMENT = 25;
 
@@ -47,7 +48,7 @@ export function measurePlank(body: Body): PlankForm {
       flatAngle - solidAngle > MAX_DISAGREEMENT ? solidAngle : mostOfKnown([flatAngle, solidAngle]),
     sag: elevation(hip, shoulder) - elevation(knee, hip),
     slope: slopeFrom(body, 'knee'),
-    lift: armHeight / trunk,
+    lift: armHeight / mostOfKnown([trunk, TRUNK_OVER_SHOULDERS * shoulderWidth(body)]),
     sink: (hip.y - shoulder.y) / armHeight,
     sideOn: trunk / shoulderWidth(body),
   };

@@ -12,8 +12,12 @@ const BACK_UP = 0.1;
 const REAL_TRY = 0.14;
 
 // The legs must make the drop: with the phone on the floor, a step back lowers the hips too.
-const MIN_FOLD_SHARE_OF_DROP = 0.6;
+const MIN_FOLD_SHARE_OF_DROP = 0.7;
 const MIN_KNEE_BEND_DEGREES = 15;
+/** Walking folds the legs a little, so feet that have moved need a fold that no stride has. */
+const DEEPEST_STRIDE = 0.45;
+/** A dip that also ends on another spot needs more still. */
+const DEEPEST_WALK = 0.7;
 /** Legs folded this far have not stood up, whatever a nudged phone does to the hips' height. */
 const STILL_FOLDED = 0.4;
 
@@ -34,14 +38,15 @@ interface Dip {
   startedAt: number;
   lastSeenAt: number;
   depth: number;
+  deepestFold: number;
   /** The smallest drop since the user last sank. */
   recovery: number;
   offFeet: boolean;
 }
 
 /** The part of the drop that the legs account for. */
-function legDrop({ drop, fold, kneeBend }: Height): number {
-  if (kneeBend < MIN_KNEE_BEND_DEGREES) return 0;
+function legDrop({ drop, fold, kneeBend, stepped }: Height): number {
+  if (kneeBend < MIN_KNEE_BEND_DEGREES || (stepped && fold < DEEPEST_STRIDE)) return 0;
   return clamp(fold / MIN_FOLD_SHARE_OF_DROP, 0, Math.max(0, drop));
 }
 
@@ -57,10 +62,11 @@ function createJudge(): Judge {
     const drop = legDrop(height);
     const halfwayUp = current.depth >= DEEP_ENOUGH && current.recovery < current.depth / 2;
     const sinksAgain = halfwayUp && drop > current.recovery + DEEP_ENOUGH;
-    const stalled = stalledFor(halfwayUp, ts) >= STALL_MS;
+    const stalled = stalledFor(halfwayUp && !sinksAgain, ts) >= STALL_MS;
     current.recovery =
-      drop > current.depth || sinksAgain ? drop : Math.min(current.recovery, height.drop);
-    current.depth = sinksAgain ? drop : Math.max(current.depth, drop);
+      drop > current.depth ? drop : Math.min(current.recovery, Math.max(drop, height.drop));
+    current.depth = Math.max(current.depth, drop);
+    current.deepestFold = Math.max(current.deepestFold, height.fold);
     current.lastSeenAt = ts;
 
     if (current.offFeet) return { progress: 0, hint: HINTS.offFeet };
@@ -69,8 +75,11 @@ function createJudge(): Judge {
     return { progress: 0.5 + risen / 2, hint: sinksAgain || stalled ? HINTS.notUp : undefined };
   }
 
-  function judgeDip({ startedAt, lastSeenAt, depth, offFeet }: Dip, ts: number): Verdict {
-    if (offFeet || lastSeenAt - startedAt < MIN_DIP_MS || depth < REAL_TRY) return { progress: 0 };
+  function judgeDip(ended: Dip, { stepped }: Height, ts: number): Verdict {
+    const { startedAt, lastSeenAt, depth, deepestFold, offFeet } = ended;
+    const walked = stepped && deepestFold < DEEPEST_WALK;
+    if (offFeet || walked || lastSeenAt - startedAt < MIN_DIP_MS || depth < REAL_TRY)
+      return { progress: 0 };
     if (depth < DEEP_ENOUGH) return { progress: 0, hint: HINTS.shallow };
     return { progress: 0, paid: !landings.absorbs(startedAt, ts) };
   }
@@ -85,13 +94,20 @@ function createJudge(): Judge {
 
     const down = height.drop > BACK_UP || height.fold > STILL_FOLDED;
     if (down && !height.standsElsewhere) {
-      dip ??= { startedAt: ts, lastSeenAt: ts, depth: 0, recovery: 0, offFeet: false };
+      dip ??= {
+        startedAt: ts,
+        lastSeenAt: ts,
+        depth: 0,
+        deepestFold: 0,
+        recovery: 0,
+        offFeet: false,
+      };
       dip.offFeet ||= offFeet;
       return followDip(dip, height, ts);
     }
     const ended = dip;
     dip = null;
-    return ended ? judgeDip(ended, ts) : { progress: legDrop(height) / DEEP_ENOUGH / 2 };
+    return ended ? judgeDip(ended, height, ts) : { progress: legDrop(height) / DEEP_ENOUGH / 2 };
   };
 }
 

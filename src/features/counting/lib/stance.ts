@@ -14,6 +14,10 @@ export interface Stance {
   shin: number;
   trunk: number;
   shoulderWidth: number;
+  /** Picture units per metre of the 3D pose: how near the body is, however it is turned. */
+  nearness: number;
+  feetX: number;
+  feetApart: number;
   /** The straighter knee's angle in 3D, in degrees. */
   kneeAngle: number;
 }
@@ -26,6 +30,8 @@ export interface Descent {
   fold: number;
   /** Degrees by which the straighter knee has bent. NaN without a 3D pose. */
   kneeBend: number;
+  /** The feet are no longer where they stood. */
+  stepped: boolean;
 }
 
 // Degrees above level.
@@ -36,10 +42,15 @@ const MIN_LOCKED_THIGH_3D = 72;
 const MIN_LOCKED_KNEE_3D = 157;
 const MIN_SQUATTING_TRUNK = 12;
 const MIN_SQUATTING_SHIN = 20;
+const MIN_SHOULDERS_OVER_FEET = 42;
 /** Head-on, a bent leg still looks upright, but its thigh looks short. */
 const MIN_STANDING_THIGH_OVER_SHIN = 0.65;
 /** In a shallow squat, the thighs make this share of the drop and the shins the rest. */
 const THIGH_SHARE_OF_FOLD = 0.7;
+/** In thigh lengths. */
+const MAX_SHUFFLE = 0.5;
+const FACING_WIDTH = 0.72;
+const MIN_SCALE_ON_THE_SPOT = 0.92;
 
 type Measure = (from: Keypoint, to: Keypoint) => number;
 
@@ -48,10 +59,23 @@ function alongBone(body: Body, from: LimbJoint, to: LimbJoint, measure: Measure)
 }
 
 const rise: Measure = (from, to) => from.y - to.y;
+const lengthAcrossView: Measure = (from, to) =>
+  from.world && to.world ? Math.hypot(from.world.x - to.world.x, from.world.y - to.world.y) : NaN;
 const elevation3D: Measure = (from, to) =>
   from.world && to.world ? elevation(from.world, to.world) : NaN;
 
+function measureNearness(body: Body): number {
+  const total = (measure: Measure) =>
+    mean([
+      ...alongBone(body, 'ankle', 'knee', measure),
+      ...alongBone(body, 'knee', 'hip', measure),
+      ...alongBone(body, 'hip', 'shoulder', measure),
+    ]);
+  return total(distance) / total(lengthAcrossView);
+}
+
 export function measureStance(body: Body): Stance {
+  const ankles = sidesWith(body, ['ankle']).map(({ ankle }) => ankle);
   return {
     hipY: centre(sidesWith(body, ['hip']).map(({ hip }) => hip)).y,
     // The straighter leg carries the weight: lifting the other one is no squat.
@@ -61,6 +85,9 @@ export function measureStance(body: Body): Stance {
     shin: mean(alongBone(body, 'ankle', 'knee', distance)),
     trunk: mean(alongBone(body, 'hip', 'shoulder', distance)),
     shoulderWidth: shoulderWidth(body),
+    nearness: measureNearness(body),
+    feetX: centre(ankles).x,
+    feetApart: ankles.length > 1 ? distance(ankles[0], ankles[1]) : NaN,
     kneeAngle: mostOfKnown(
       sidesWith(body, ['hip', 'knee', 'ankle']).map(({ hip, knee, ankle }) =>
         angleIn3D(hip, knee, ankle)
@@ -71,7 +98,9 @@ export function measureStance(body: Body): Stance {
 
 /** How much smaller the body looks. Leaning only shortens a part, so the best-kept part is believed. */
 function shrinkage(standing: Stance, now: Stance): number {
-  const facing = standing.shoulderWidth > standing.thigh / 2;
+  const measured = now.nearness / standing.nearness;
+  if (Number.isFinite(measured)) return measured;
+  const facing = standing.shoulderWidth > FACING_WIDTH * standing.thigh;
   return mostOfKnown([
     now.thigh / standing.thigh,
     now.shin / standing.shin,
@@ -82,6 +111,10 @@ function shrinkage(standing: Stance, now: Stance): number {
 
 export function descentFrom(standing: Stance, now: Stance): Descent {
   const scale = Math.min(1, shrinkage(standing, now));
+  const footTravel = mostOfKnown([
+    Math.abs(now.feetX - standing.feetX),
+    Math.abs(now.feetApart - standing.feetApart),
+  ]);
   const fold = meanOfKnown([
     standing.overAnkles - now.overAnkles / scale,
     (standing.overKnees - now.overKnees / scale) / THIGH_SHARE_OF_FOLD,
@@ -90,6 +123,7 @@ export function descentFrom(standing: Stance, now: Stance): Descent {
     drop: (now.hipY - standing.hipY) / standing.thigh,
     fold: fold / standing.thigh,
     kneeBend: standing.kneeAngle - now.kneeAngle,
+    stepped: scale < MIN_SCALE_ON_THE_SPOT || footTravel > MAX_SHUFFLE * standing.thigh,
   };
 }
 
@@ -109,6 +143,7 @@ export function couldBeStanding(body: Body, { thigh, shin }: Stance): boolean {
 export function isOnFeet(body: Body): boolean {
   return !(
     slopeFrom(body, 'hip') < MIN_SQUATTING_TRUNK ||
+    slopeFrom(body, 'ankle') < MIN_SHOULDERS_OVER_FEET ||
     mostOfKnown(alongBone(body, 'ankle', 'knee', elevation)) < MIN_SQUATTING_SHIN
   );
 }

@@ -13,7 +13,7 @@ import {
 export interface Height extends Descent {
   /** Upright on straight legs, though not at the height that was learned. */
   standsElsewhere: boolean;
-  /** Thigh lengths a second at which the hips rise on straight legs, as they do only in the air. */
+  /** Thigh lengths a second at which the knees rise on straight legs, as they do only in the air. */
   climb: number;
 }
 
@@ -27,6 +27,7 @@ const MAX_UNEXPLAINED_DROP = 0.12;
 const JITTER = 0.08;
 
 const MAX_JUMP_MS = 900;
+const SETTLING_MS = 300;
 const MISLEARNED_AFTER_MS = 250;
 const SMOOTHING_LAG_MS = 250;
 /** Speed is measured over at least this long, or jitter would pass for it. */
@@ -41,12 +42,13 @@ function easeStance(from: Stance, to: Stance, elapsedMs: number): Stance {
 }
 
 function createClimbMeter(): (straight: boolean, stance: Stance, ts: number) => number {
-  let mark: { hipY: number; ts: number } | null = null;
-  return (straight, { hipY, thigh }, ts) => {
+  let mark: { kneeY: number; ts: number } | null = null;
+  return (straight, { hipY, overKnees, thigh }, ts) => {
+    const kneeY = hipY + overKnees;
     const from = mark;
     if (from && straight && ts - from.ts < CLIMB_SPAN_MS) return 0;
-    mark = straight ? { hipY, ts } : null;
-    return from && straight ? ((from.hipY - hipY) / thigh / (ts - from.ts)) * 1000 : 0;
+    mark = straight ? { kneeY, ts } : null;
+    return from && straight ? ((from.kneeY - kneeY) / thigh / (ts - from.ts)) * 1000 : 0;
   };
 }
 
@@ -58,6 +60,7 @@ export function createStandingGauge(): StandingGauge {
   const doubtedFor = createSpell();
   const climbOf = createClimbMeter();
   let learned: { standing: Stance; recent: Stance } | null = null;
+  let movedAt = -Infinity;
   let raisedAt = -Infinity;
   let lastTs = 0;
 
@@ -70,16 +73,19 @@ export function createStandingGauge(): StandingGauge {
     if (!learned && upright && stance.thigh > 0) learned = { standing: stance, recent: stance };
     if (!learned) return null;
 
-    const { drop, fold, kneeBend } = descentFrom(learned.standing, stance);
+    const descent = descentFrom(learned.standing, stance);
+    const { drop, fold, stepped } = descent;
     const straight = upright && fold <= MAX_FOLD_OF_STRAIGHT_LEGS;
-    const moved = straight && Math.abs(drop - fold) > MAX_UNEXPLAINED_DROP;
+    const moved = straight && (stepped || Math.abs(drop - fold) > MAX_UNEXPLAINED_DROP);
     // Legs that measure as folded, though locked or holding the hips higher, prove a bad lesson.
     const doubted =
       upright && !straight && (hasLockedKnees(body, stance) || drop < -MAX_UNEXPLAINED_DROP);
     const mislearned = doubtedFor(doubted, ts) >= MISLEARNED_AFTER_MS;
 
+    if (moved) movedAt = ts;
     if (moved && drop < 0) raisedAt = ts;
-    if (moved || mislearned || (straight && drop < -JITTER)) {
+    const settling = upright && ts - movedAt < SETTLING_MS && fold < JITTER / 2;
+    if (moved || settling || mislearned || (straight && drop < -JITTER)) {
       learned = { standing: stance, recent: stance };
     } else if (straight && drop < JITTER) {
       const recent = easeStance(learned.recent, stance, elapsedMs);
@@ -90,9 +96,8 @@ export function createStandingGauge(): StandingGauge {
     // What was just learned may have been in the air, and then only the legs can be believed.
     const mayHaveJumped = ts - raisedAt < MAX_JUMP_MS;
     return {
+      ...descent,
       drop: mayHaveJumped ? Math.min(drop, fold) : drop,
-      fold,
-      kneeBend,
       standsElsewhere: moved || mislearned,
       climb: climbOf(straight, stance, ts),
     };

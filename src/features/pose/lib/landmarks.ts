@@ -24,6 +24,8 @@ export interface Sighting {
   /** In the order of KEYPOINT_NAMES. */
   landmarks: Landmark[];
   evidence: number;
+  /** Where this frame was looked at. */
+  examined: Region;
   /** Where to look in the next frame. */
   region: Region;
 }
@@ -99,6 +101,7 @@ export function readSighting(outputs: Float32Array[], region: Region): Sighting 
   return {
     landmarks,
     evidence: bodyEvidence(landmarks),
+    examined: region,
     region: regionAround(
       readLandmark(outputs, HIPS_LANDMARK, region),
       readLandmark(outputs, CROWN_LANDMARK, region)

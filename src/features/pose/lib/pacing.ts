@@ -14,6 +14,8 @@ const MIN_MOVE = 0.03;
 const BRISK_SIZES_PER_SECOND = 0.25;
 /** Long enough to cover the pause at the top or the bottom of a rep. */
 const KEEP_PACE_MS = 1200;
+/** A body that has just vanished is sought at full pace until the banner would show. */
+const SEEK_MS = 1500;
 
 /** Spends frames where they tell something: a plank, a rest and an empty room need few. */
 export interface Pacer {
@@ -23,11 +25,19 @@ export interface Pacer {
   trunk: Point[];
   movedAt: number;
   briskAt: number;
+  seenAt: number;
 }
 
 export function createPacer(maxFps: number): Pacer {
   'worklet';
-  return { maxFps, dueAt: -Infinity, trunk: [], movedAt: -Infinity, briskAt: -Infinity };
+  return {
+    maxFps,
+    dueAt: -Infinity,
+    trunk: [],
+    movedAt: -Infinity,
+    briskAt: -Infinity,
+    seenAt: -Infinity,
+  };
 }
 
 /** Ask before scaling a frame: one that is not due should cost nothing. */
@@ -60,11 +70,16 @@ function noteMovement(pacer: Pacer, ts: number, landmarks: Landmark[]): void {
 
 export function scheduleNextFrame(pacer: Pacer, ts: number, landmarks: Landmark[]): void {
   'worklet';
-  if (landmarks.length > 0) noteMovement(pacer, ts, landmarks);
-  else pacer.trunk = [];
+  const seen = landmarks.length > 0;
+  if (seen) {
+    noteMovement(pacer, ts, landmarks);
+    pacer.seenAt = ts;
+  }
+  const seeking = !seen && ts - pacer.seenAt <= SEEK_MS;
+  if (!seen && !seeking) pacer.trunk = [];
   let fps = STILL_FPS;
   if (ts - pacer.movedAt <= KEEP_PACE_MS) fps = GENTLE_FPS;
-  if (ts - pacer.briskAt <= KEEP_PACE_MS) fps = pacer.maxFps;
+  if (seeking || ts - pacer.briskAt <= KEEP_PACE_MS) fps = pacer.maxFps;
   const onTheBeat = ts - pacer.dueAt < CAMERA_BEAT_MS;
   pacer.dueAt = (onTheBeat ? pacer.dueAt : ts) + 1000 / Math.min(fps, pacer.maxFps);
 }

@@ -14,8 +14,11 @@ export function packPose(ts: number, picture: Picture, landmarks: Landmark[]): P
   'worklet';
   const packed = [ts, picture.width, picture.height, meanBrightness(picture)];
   for (const landmark of landmarks) {
-    const { x, y, world } = landmark;
-    packed.push(x, y, jointConfidence(landmark, picture), world.x, world.y, world.z);
+    const { world } = landmark;
+    const confidence = jointConfidence(landmark, picture);
+    const x = confidence > 0 ? Math.min(picture.width, Math.max(0, landmark.x)) : landmark.x;
+    const y = confidence > 0 ? Math.min(picture.height, Math.max(0, landmark.y)) : landmark.y;
+    packed.push(x, y, confidence, world.x, world.y, world.z);
   }
   return packed;
 }

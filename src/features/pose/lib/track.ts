@@ -28,16 +28,22 @@ export function createTrack(): Track {
   return { region: null, provenAt: -Infinity, provenRegion: null };
 }
 
-function isProof(track: Track, { evidence, region }: Sighting, ts: number): boolean {
+function isKnownBody(track: Track, sighting: Sighting, ts: number): boolean {
   'worklet';
-  if (ts - track.provenAt <= TRUST_TRACES_MS) return evidence >= PROOF_OF_KNOWN_BODY;
+  return sighting.examined === track.region && ts - track.provenAt <= TRUST_TRACES_MS;
+}
+
+function isProof(track: Track, sighting: Sighting, ts: number): boolean {
+  'worklet';
+  const { evidence, region } = sighting;
+  if (isKnownBody(track, sighting, ts)) return evidence >= PROOF_OF_KNOWN_BODY;
   const upsideDown = Math.abs(region.angle) > UPSIDE_DOWN_RADIANS;
   return evidence >= (upsideDown ? PROOF_OF_UPSIDE_DOWN_BODY : PROOF_OF_NEW_BODY);
 }
 
 export function isBelievable(track: Track, sighting: Sighting, ts: number): boolean {
   'worklet';
-  const trusted = ts - track.provenAt <= TRUST_TRACES_MS && sighting.evidence >= TRACE_OF_BODY;
+  const trusted = isKnownBody(track, sighting, ts) && sighting.evidence >= TRACE_OF_BODY;
   return trusted || isProof(track, sighting, ts);
 }
 
