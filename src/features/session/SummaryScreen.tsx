@@ -99,6 +99,7 @@ export function SummaryScreen() {
 const styles = StyleSheet.create({
   result: {
     flexGrow: 1,
+    maxHeight: 440,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: space.lg,

@@ -32,7 +32,11 @@ export function SessionOverlay({ session }: { session: LiveSession }) {
 
   const panel = (
     <ScrollView
-      style={[styles.panel, landscape && styles.fill, { backgroundColor: colors.surface }]}
+      style={[
+        styles.panel,
+        landscape ? styles.fill : styles.overPicture,
+        { backgroundColor: colors.surface },
+      ]}
       contentContainerStyle={styles.panelContent}
       alwaysBounceVertical={false}
     >
@@ -93,6 +97,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   column: { gap: space.sm },
   panel: { flexGrow: 0, borderRadius: radius.card },
+  // Some of the picture stays in view, however large the text.
+  overPicture: { maxHeight: '55%' },
   panelContent: { flexGrow: 1, paddingHorizontal: space.md, paddingVertical: 12 },
   finish: {
     flexDirection: 'row',
