@@ -68,6 +68,9 @@ test.describe('at 320 pt with the largest text, controls are named and nothing o
     await check(page, 'Change apps');
     await tap(page, 'Back');
     await check(page, 'Spend minutes');
+    await tap(page, 'Open Feed');
+    await check(page, 'Locked by Earned Time');
+    await tap(page, 'Close');
     await tap(page, 'Spend minutes');
     await check(page, /^Unlock$/);
     await tap(page, 'Unlock');
@@ -84,7 +87,9 @@ test.describe('at 320 pt with the largest text, controls are named and nothing o
     await page.goto('/earn');
     await check(page, '1.0 min / 10 s');
     await tap(page, 'Squats');
-    await check(page, 'The camera counts your reps');
+    await check(page, 'Allow camera');
+    await page.goto('/session?exercise=plank&demo=1&scene=empty');
+    await check(page, 'Get into view');
     await page.goto('/session?exercise=squat&demo=1');
     await check(page, 'Get ready');
     await check(page, 'Counting');

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { bankSession } from '@/features/session/banking';
+
 import {
   killApp,
   launchApp,
@@ -269,6 +271,17 @@ describe('Settings', () => {
     expectShown('Balance: 0.0 min');
     await until(() => fakeStorage.get('stats').events.length === 0);
     expect(new Set(endpoint.batches().map(({ installId }) => installId)).size).toBe(2);
+  });
+
+  test('a deposit that was still failing does not outlive a reset', async () => {
+    await launchApp('/settings');
+    fakeStorage.beforeWrite = fail;
+    await act(() => bankSession({ ...SESSION, savedAt: AT }, false));
+    fakeStorage.beforeWrite = () => {};
+    await tap('Reset all data');
+    await tap('Erase everything');
+    await pass(60_000);
+    expect(fakeStorage.get('ledger')).toBeUndefined();
   });
 
   test('a reset that fails says so, and the shield comes back', async () => {

@@ -1,4 +1,5 @@
 import { resetBlocking } from '@/features/blocking/shield';
+import { forgetSessions } from '@/features/session/banking';
 import { stopSendingStats } from '@/features/stats/stats';
 import { loadEntitlement, refreshEntitlement } from '@/features/subscription/entitlement';
 import { eraseStoredValues } from '@/shared/storage/storedValue';
@@ -8,6 +9,7 @@ export async function resetAllData(): Promise<void> {
     // The shield goes first: one that outlived the records could never be lifted.
     await resetBlocking();
     stopSendingStats();
+    forgetSessions();
     await eraseStoredValues();
   } catch {
     throw new Error('The reset did not finish. Try again.');

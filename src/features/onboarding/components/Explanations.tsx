@@ -75,5 +75,5 @@ export function PrivacyPanel({ onNext, ...step }: StepProps) {
 
 const styles = StyleSheet.create({
   exercises: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
-  exercise: { alignItems: 'center', gap: space.sm },
+  exercise: { alignItems: 'center', justifyContent: 'flex-end', gap: space.sm },
 });
