@@ -5,7 +5,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** CHROMIUM_PATH, or the first on the PATH. With neither, Playwright uses a browser of its own. */
 function findChromium() {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   const candidates = NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
   return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }

@@ -13,6 +13,8 @@ import type { KeypointName, Point, PoseFrame, Size } from '../types';
 
 /** Any longer and the skeleton would trail a body that has just begun to move. */
 const MAX_GLIDE_MS = 180;
+/** In points. Less is the model's tremor, and ignoring it lets the canvas rest during a plank. */
+const MIN_MOVE = 3;
 
 export interface GlidingSkeleton {
   /** x and y on the preview for each of KEYPOINT_NAMES, moving between frames. */
@@ -25,13 +27,15 @@ export interface GlidingSkeleton {
 export function useGlidingSkeleton(view: Size | null, minConfidence: number): GlidingSkeleton {
   const places = useSharedValue(KEYPOINT_NAMES.flatMap(() => [0, 0]));
   const drawn = useSharedValue<boolean[]>([]);
-  const lastTs = useRef<number | null>(null);
+  const last = useRef<{ ts: number; targets: number[]; isDrawn: boolean[] } | null>(null);
 
   const show = useCallback(
     (frame: PoseFrame | null) => {
+      const before = last.current;
       if (!view || !frame?.size || frame.keypoints.length === 0) {
-        lastTs.current = null;
-        return drawn.set([]);
+        last.current = null;
+        if (before) drawn.set([]);
+        return;
       }
       const box = letterbox(frame.size, view);
       const joints = KEYPOINT_NAMES.map((name) =>
@@ -41,10 +45,14 @@ export function useGlidingSkeleton(view: Size | null, minConfidence: number): Gl
         const { x, y } = onPreview(joint ?? { x: 0, y: 0 }, box, frame.previewFlipped);
         return [x, y];
       });
-      const duration = Math.min(frame.ts - (lastTs.current ?? frame.ts), MAX_GLIDE_MS);
-      lastTs.current = frame.ts;
+      const isDrawn = joints.map((joint) => (joint?.confidence ?? -1) >= minConfidence);
+      const still = before?.targets.every((was, at) => Math.abs(targets[at] - was) < MIN_MOVE);
+      last.current = { ts: frame.ts, targets: before && still ? before.targets : targets, isDrawn };
+
+      if (isDrawn.join() !== before?.isDrawn.join()) drawn.set(isDrawn);
+      if (still) return;
+      const duration = Math.min(frame.ts - (before?.ts ?? frame.ts), MAX_GLIDE_MS);
       places.set(duration > 0 ? withTiming(targets, { duration, easing: Easing.linear }) : targets);
-      drawn.set(joints.map((joint) => joint !== undefined && joint.confidence >= minConfidence));
     },
     [view, minConfidence, places, drawn]
   );
