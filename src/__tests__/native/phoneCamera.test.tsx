@@ -1,7 +1,7 @@
 import { act, render, renderHook } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { letterbox, onPreview } from '@/features/pose/lib/letterbox';
+import { onPreview } from '@/features/pose/lib/letterbox';
 
 import { blankPicture, DOTS, drawBody, mirrored, turnedClockwise } from '../support/dottedBody';
 import { phone } from '../support/fakePhoneCamera';
@@ -54,10 +54,9 @@ async function mountSource() {
 
 /** The skeleton must lie on the user's reflection, which is what the preview shows. */
 function expectOnReflection({ keypoints, size, previewFlipped }, upright) {
-  const box = letterbox(size, upright);
-  expect([box.width, box.height]).toEqual([upright.width, upright.height]);
+  expect(size.width / size.height).toBe(upright.width / upright.height);
   const misses = [0, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28].map((landmark, at) => {
-    const { x, y } = onPreview(keypoints[at], box, previewFlipped);
+    const { x, y } = onPreview(keypoints[at], size, upright, { previewFlipped });
     return Math.hypot(x - (upright.width - DOTS[landmark][0]), y - DOTS[landmark][1]);
   });
   expect(Math.max(...misses)).toBeLessThan(8);
@@ -122,6 +121,7 @@ describe.each(Object.keys(SCREENS))('on a %s screen', (screen) => {
     send(raw, 1300, { orientation, isMirrored });
     expect([faults, frames.map(({ ts }) => ts)]).toEqual([[], [1000, 1300]]);
     frames.forEach((frame) => expectOnReflection(frame, upright));
+    expect(frames[0].previewTurn).toBe(0);
     // The second frame is tracked from the first, with no detector.
     expect(phone.modelRuns).toBe(3);
   });
@@ -141,6 +141,45 @@ describe.each(Object.keys(SCREENS))('on a %s screen', (screen) => {
       expectOnReflection(frames[0], upright);
     }
   );
+});
+
+describe('under the rotation lock', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  function turnPhone(orientation, forMs) {
+    act(() => phone.camera.onOutputOrientationChanged(orientation));
+    act(() => jest.advanceTimersByTime(forMs));
+  }
+
+  test.each([
+    ['landscape-right', true],
+    ['landscape-right', false],
+    ['landscape-left', true],
+    ['landscape-left', false],
+  ])('a phone held %s, mirrored: %s, gives an upright pose', async (held, isMirrored) => {
+    const { upright, seen } = seenByTurnedPhone(held);
+    const { frames, send } = await mountSource();
+    turnPhone(held, 600);
+    send(isMirrored ? mirrored(seen) : seen, 0, { isMirrored });
+    expectOnReflection(frames[0], upright);
+
+    // The screen still shows the sideways reflection, and the nose must be drawn on its dot.
+    const preview = mirrored(seen);
+    const { x, y } = onPreview(frames[0].keypoints[0], frames[0].size, preview, frames[0]);
+    const at = (Math.round(y) * preview.width + Math.round(x)) * 3;
+    expect([...preview.pixels.subarray(at, at + 2)]).toEqual([255, 0]);
+  });
+
+  test('a phone that wavers between two ways up keeps the first', async () => {
+    const { frames, send } = await mountSource();
+    for (let count = 0; count < 5; count++) {
+      turnPhone('portrait', 200);
+      turnPhone('landscape-left', 400);
+    }
+    send(mirrored(PORTRAIT_BODY), 0);
+    expectOnReflection(frames[0], PORTRAIT_BODY);
+  });
 });
 
 test('an empty room gives empty poses, four or five times a second', async () => {

@@ -40,6 +40,8 @@ export interface PoseFrame {
   brightness?: number;
   /** True when the preview shows this picture flipped left to right. */
   previewFlipped?: boolean;
+  /** Clockwise degrees that the screen then turns it, when it has not turned with the phone. */
+  previewTurn?: number;
 }
 
 export type SourceFault = 'permission' | 'camera' | 'interrupted' | 'model';

@@ -8,7 +8,7 @@ import { chromium } from '@playwright/test';
 import { chromiumLaunchOptions } from './chromium';
 import { test as base, expect, watchForFaults } from './test';
 
-const { CORPUS_DIR } = process.env;
+const CORPUS_DIR = process.env.CORPUS_DIR;
 
 /** Long enough for the models to load, the placement and the countdown, on a busy machine. */
 const LEAD_IN_S = 20;

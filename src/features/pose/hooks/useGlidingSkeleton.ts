@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated';
 
 import { KEYPOINT_NAMES } from '../lib/keypointNames';
-import { letterbox, onPreview } from '../lib/letterbox';
+import { onPreview } from '../lib/letterbox';
 import type { KeypointName, Point, PoseFrame, Size } from '../types';
 
 /** Any longer and the skeleton would trail a body that has just begun to move. */
@@ -37,12 +37,12 @@ export function useGlidingSkeleton(view: Size | null, minConfidence: number): Gl
         if (before) drawn.set([]);
         return;
       }
-      const box = letterbox(frame.size, view);
+      const { size } = frame;
       const joints = KEYPOINT_NAMES.map((name) =>
         frame.keypoints.find((each) => each.name === name && Number.isFinite(each.x + each.y))
       );
       const targets = joints.flatMap((joint) => {
-        const { x, y } = onPreview(joint ?? { x: 0, y: 0 }, box, frame.previewFlipped);
+        const { x, y } = onPreview(joint ?? { x: 0, y: 0 }, size, view, frame);
         return [x, y];
       });
       const isDrawn = joints.map((joint) => (joint?.confidence ?? -1) >= minConfidence);

@@ -1,16 +1,16 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
   type CameraDevice,
   type CameraRuntimeError,
-  type Orientation,
   useCameraDevice,
   useCameraFormat,
 } from 'react-native-vision-camera';
 
 import type { PoseSource, PoseSourceProps, SourceFault } from '../types';
 import { usePoseProcessor } from './phone/usePoseProcessor';
+import { useTurns } from './phone/useTurns';
 
 /** 4:3 uses the whole sensor, and anything larger would only be scaled down. */
 const FORMAT = [{ videoResolution: { width: 640, height: 480 } }, { fps: 30 }];
@@ -24,9 +24,9 @@ const FAULTS: Partial<Record<CameraRuntimeError['code'], SourceFault>> = {
 };
 
 function FrontCamera({ device, ...props }: PoseSourceProps & { device: CameraDevice }) {
-  const [screen, setScreen] = useState<Orientation>('portrait');
+  const { turns, onScreenTurned, onPhoneTurned } = useTurns();
   const format = useCameraFormat(device, FORMAT);
-  const frameProcessor = usePoseProcessor(device, screen, props);
+  const frameProcessor = usePoseProcessor(device, turns, props);
   return (
     <Camera
       style={StyleSheet.absoluteFill}
@@ -38,9 +38,11 @@ function FrontCamera({ device, ...props }: PoseSourceProps & { device: CameraDev
       pixelFormat="yuv"
       enableBufferCompression={false}
       videoHdr={false}
-      outputOrientation="preview"
+      // Follows gravity, so that poses are upright under the rotation lock too.
+      outputOrientation="device"
       frameProcessor={frameProcessor}
-      onPreviewOrientationChanged={setScreen}
+      onPreviewOrientationChanged={onScreenTurned}
+      onOutputOrientationChanged={onPhoneTurned}
       onError={({ code }) => props.onFault(FAULTS[code] ?? 'camera')}
     />
   );

@@ -21,9 +21,9 @@ const MAX_TEXT_SCALE = 1.4;
 export function FramingGuide({ session }: { session: LiveSession }) {
   const { exercise } = session;
   const colors = useColors();
-  const { landscape, scale, panelWidth } = useSessionLayout();
+  const { scale, panelWidth } = useSessionLayout();
   const missing = useScene(session, (scene) => scene.missing);
-  const { phone, distance, placement } = SETUPS[exercise];
+  const { distance, placement } = SETUPS[exercise];
   return (
     <View style={styles.guide}>
       <SetupDrawing
@@ -39,11 +39,6 @@ export function FramingGuide({ session }: { session: LiveSession }) {
       >
         {placement}
       </FarText>
-      {phone === 'sideways' && !landscape && (
-        <FarText size={14} variant="caption" tone="muted" centered>
-          Screen not turning? Switch off rotation lock.
-        </FarText>
-      )}
       <View style={styles.joints}>
         {EXERCISE_RULES[exercise].joints.map((joint) => {
           const name = `${capitalise(joint)}s`;

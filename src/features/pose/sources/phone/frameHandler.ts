@@ -31,7 +31,7 @@ export interface FrameHandlerOptions {
   models: BoxedModels;
   resize: ResizePlugin['resize'];
   ticksPerMs: number;
-  screenTurn: number;
+  heldTurn: number;
   /** Replaces the frame's own orientation where that cannot be trusted. */
   sensorTurn: number | null;
   /** Both are called on the camera's thread, so they come from `useRunOnJS`. */
@@ -78,7 +78,7 @@ function examine({ tracker, models }: Workbench, picture: Picture, ts: number): 
 
 /** The worklet that gets every camera frame. It never throws: that would end a release build. */
 export function createFrameHandler(options: FrameHandlerOptions): (frame: Frame) => void {
-  const { models, resize, ticksPerMs, screenTurn, sensorTurn, onPose, onFault } = options;
+  const { models, resize, ticksPerMs, heldTurn, sensorTurn, onPose, onFault } = options;
   // The camera's runtime outlives the screen, and even a reload of the app's own.
   const owner = Math.random();
   return (frame) => {
@@ -93,7 +93,7 @@ export function createFrameHandler(options: FrameHandlerOptions): (frame: Frame)
 
       const startedAt = performance.now();
       const portraitTurn = sensorTurn ?? turnOf(frame.orientation);
-      const turn = uprightTurn(portraitTurn, screenTurn, frame.isMirrored);
+      const turn = uprightTurn(portraitTurn, heldTurn, frame.isMirrored);
       const picture = uprightPicture(frame, turn, resize);
       suspect = 'model';
       onPose(examine(workbench, picture, ts), frame.isMirrored);

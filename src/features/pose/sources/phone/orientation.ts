@@ -1,6 +1,6 @@
 import type { Orientation } from 'react-native-vision-camera';
 
-/** Clockwise degrees that set upright a frame, or a screen, of this orientation. */
+/** Clockwise degrees that set upright a frame, or a phone, of this orientation. */
 export function turnOf(orientation: Orientation): number {
   'worklet';
   return { portrait: 0, 'landscape-right': 90, 'portrait-upside-down': 180, 'landscape-left': 270 }[
@@ -8,8 +8,8 @@ export function turnOf(orientation: Orientation): number {
   ];
 }
 
-/** `portraitTurn` sets the frame upright on a portrait screen. A mirror reverses the screen's turn. */
-export function uprightTurn(portraitTurn: number, screenTurn: number, isMirrored: boolean): number {
+/** `portraitTurn` sets the frame upright for a phone in portrait. A mirror reverses the phone's turn. */
+export function uprightTurn(portraitTurn: number, heldTurn: number, isMirrored: boolean): number {
   'worklet';
-  return (360 + portraitTurn + (isMirrored ? -screenTurn : screenTurn)) % 360;
+  return (360 + portraitTurn + (isMirrored ? -heldTurn : heldTurn)) % 360;
 }

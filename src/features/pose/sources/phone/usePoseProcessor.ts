@@ -14,6 +14,7 @@ import type { PoseSourceProps, SourceFault } from '../../types';
 import { createFrameHandler } from './frameHandler';
 import { type BoxedModels, loadModels } from './models';
 import { turnOf } from './orientation';
+import type { Turns } from './useTurns';
 
 const NANOSECONDS_PER_MS = 1e6;
 
@@ -33,19 +34,19 @@ function platformFacts(sensor: Orientation) {
 
 export function usePoseProcessor(
   { sensorOrientation }: CameraDevice,
-  screen: Orientation,
+  { heldTurn, previewTurn }: Turns,
   props: PoseSourceProps
 ): ReadonlyFrameProcessor {
   // A new listener must not make a new worklet, which would forget where the body is.
-  const latest = useRef(props);
+  const latest = useRef({ ...props, previewTurn });
   useLayoutEffect(() => {
-    latest.current = props;
+    latest.current = { ...props, previewTurn };
   });
   const onFault = useRunOnJS((fault: SourceFault) => latest.current.onFault(fault), []);
   const onPose = useRunOnJS((pose: PackedPose, isMirrored: boolean) => {
-    const { active, onFrame } = latest.current;
+    const { active, onFrame, previewTurn } = latest.current;
     // The preview is always a mirror, and only an iPhone's frames are.
-    if (active) onFrame({ ...unpackPose(pose), previewFlipped: !isMirrored });
+    if (active) onFrame({ ...unpackPose(pose), previewFlipped: !isMirrored, previewTurn });
   }, []);
 
   const [models, setModels] = useState<BoxedModels | null>(null);
@@ -56,8 +57,8 @@ export function usePoseProcessor(
   const { resize } = useResizePlugin();
   const handleFrame = useMemo(() => {
     if (!models) return ignoreFrame;
-    const facts = { ...platformFacts(sensorOrientation), screenTurn: turnOf(screen) };
+    const facts = { ...platformFacts(sensorOrientation), heldTurn };
     return createFrameHandler({ ...facts, models, resize, onPose, onFault });
-  }, [models, resize, sensorOrientation, screen, onPose, onFault]);
+  }, [models, resize, sensorOrientation, heldTurn, onPose, onFault]);
   return useFrameProcessor(handleFrame, [handleFrame]);
 }
