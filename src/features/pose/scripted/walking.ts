@@ -9,7 +9,7 @@ const HIP_DIP = 0.05;
 const ARM_SWING = 0.4;
 const TURNING_SHARE = 0.15;
 
-/** Turns a direction on the body's own axes into the room's, or back with a negative angle. */
+/** The angle that turns the body's own axes into the room's. */
 export const headingOf = (yaw: number): number => yaw - 90;
 
 interface Walk {
