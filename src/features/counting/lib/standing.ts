@@ -28,7 +28,7 @@ const JITTER = 0.08;
 
 const MAX_JUMP_MS = 900;
 const SETTLING_MS = 300;
-const MISLEARNED_AFTER_MS = 250;
+const MISLEARNED_AFTER_MS = 100;
 const SMOOTHING_LAG_MS = 250;
 /** Speed is measured over at least this long, or jitter would pass for it. */
 const CLIMB_SPAN_MS = 90;

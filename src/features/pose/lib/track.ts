@@ -20,7 +20,7 @@ const PROOF_OF_UPSIDE_DOWN_BODY = 0.68;
 const UPSIDE_DOWN_RADIANS = 2.4;
 
 /** Short, because it adds to the time that the banner takes if the track slides onto furniture. */
-const TRUST_TRACES_MS = 500;
+const TRUST_TRACES_MS = 450;
 const REMEMBER_PLACE_MS = 3000;
 
 export function createTrack(): Track {

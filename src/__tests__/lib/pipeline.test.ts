@@ -1,0 +1,128 @@
+import fc from 'fast-check';
+
+import { jointConfidence } from '@/features/pose/lib/confidence';
+import { createModelInput, fillModelInput } from '@/features/pose/lib/modelInput';
+import { unpackPose } from '@/features/pose/lib/packedPose';
+import { regionToPicture } from '@/features/pose/lib/region';
+import { createTrack, followSighting } from '@/features/pose/lib/track';
+import { createTracker } from '@/features/pose/lib/tracker';
+import { trackPicture } from '@/features/pose/lib/trackPicture';
+
+import { blankPicture, DOT_MODELS, DOTS, drawBody, turnedClockwise } from '../support/dottedBody';
+
+test('a region is sampled from the right pixels, with black outside the picture', () => {
+  const [width, height, side] = [40, 30, 16];
+  const pixels = new Uint8Array(width * height * 4).map(
+    (_, at) => [(at >> 2) % width, (at >> 2) / width, 255][at % 4] ?? 0
+  );
+  const number = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
+  const regions = fc.record({
+    x: number(-20, 60),
+    y: number(-20, 50),
+    side: number(5, 90),
+    angle: number(-4, 4),
+  });
+  fc.assert(
+    fc.property(regions, (region) => {
+      const input = createModelInput(side, 0);
+      fillModelInput(input, { pixels, width, height, channels: 4 }, region);
+      const wrong = Array.from({ length: side * side }, (_, at) => at).filter((at) => {
+        const { x, y } = regionToPicture(
+          region,
+          ((at % side) + 0.5) / side,
+          (Math.floor(at / side) + 0.5) / side
+        );
+        const [red, green, blue] = input.values
+          .subarray(at * 3)
+          .map((value) => Math.round(value * 255));
+        const margin = Math.min(x, y, width - x, height - y);
+        if (blue === 0) return margin > 0.01;
+        return (
+          margin < -0.01 || Math.max(Math.abs(red + 0.5 - x), Math.abs(green + 0.5 - y)) > 0.51
+        );
+      });
+      expect(wrong).toEqual([]);
+    })
+  );
+});
+
+describe('the tracker', () => {
+  async function track(pictures) {
+    const tracker = createTracker(15);
+    const frames = [];
+    for (const [index, picture] of pictures.entries()) {
+      const calls = [];
+      const run = async (model, input) => {
+        calls.push(model);
+        return DOT_MODELS[model].run([input.buffer]).map((buffer) => new Float32Array(buffer));
+      };
+      const pose = unpackPose(
+        await trackPicture(tracker, { ...picture, channels: 3 }, index * 100, run)
+      );
+      frames.push({ ...pose, calls });
+    }
+    return frames;
+  }
+  const body = drawBody(480, 480);
+
+  test('runs the detector once, and then follows a level body with one call a frame', async () => {
+    const level = turnedClockwise(body, 90);
+    const frames = await track([level, level, level]);
+    expect(frames.map(({ calls }) => calls)).toEqual([
+      ['detector', 'landmarks'],
+      ['landmarks'],
+      ['landmarks'],
+    ]);
+    const knee = frames[2].keypoints.find(({ name }) => name === 'left_knee');
+    expect(Math.hypot(knee.x - (480 - DOTS[25][1]), knee.y - DOTS[25][0])).toBeLessThan(6);
+  });
+
+  test('reports an empty picture, and finds a body that comes back without the detector', async () => {
+    const frames = await track([body, blankPicture(480, 480), body]);
+    expect(frames.map(({ keypoints }) => keypoints.length)).toEqual([13, 0, 13]);
+    expect(frames[2].calls).toEqual(['landmarks']);
+  });
+});
+
+describe('belief in a body', () => {
+  function believed(evidences, angle = 0) {
+    const track = createTrack();
+    return evidences.map((evidence, index) => {
+      const sighting = {
+        landmarks: ['a joint'],
+        evidence,
+        examined: track.region,
+        region: { angle },
+      };
+      return followSighting(track, sighting, index * 100).length > 0;
+    });
+  }
+
+  test('a skeleton on furniture is never believed', () => {
+    expect(believed(Array(30).fill(0.5))).not.toContain(true);
+  });
+
+  test('a real body is believed through a short spell of poor frames, but not a long one', () => {
+    expect(believed([0.7, 0.45, 0.45, 0.45, 0.55, 0.45])).not.toContain(false);
+    expect(believed([0.7, ...Array(6).fill(0.45)]).indexOf(false)).toBe(5);
+  });
+
+  test('an upside-down body needs more proof', () => {
+    expect([believed([0.62]), believed([0.62], Math.PI), believed([0.75], Math.PI)]).toEqual([
+      [true],
+      [false],
+      [true],
+    ]);
+  });
+});
+
+test.each([
+  ['visible', {}, 0.9],
+  ['visible, but outside the picture', { x: -20 }, 0],
+  ['visible, but said to be absent', { presence: 0.3 }, 0],
+  ['unsure, with a clear heatmap peak', { visibility: 0.3, peak: 0.75 }, 0.65],
+  ['unsure, with the peak that any picture gives', { visibility: 0.3, peak: 0.5 }, 0.4],
+])('the confidence of a joint that is %s', (_, changes, confidence) => {
+  const joint = { x: 50, y: 50, visibility: 0.9, presence: 1, peak: 0.2, ...changes };
+  expect(jointConfidence(joint, { width: 100, height: 100 })).toBeCloseTo(confidence);
+});
