@@ -1,5 +1,14 @@
-import { getDown, getUp, hold, pushup, squat, stand } from '@/features/pose/scripted/moves';
+import {
+  getDown,
+  getUp,
+  hold,
+  moveInto,
+  pushup,
+  squat,
+  stand,
+} from '@/features/pose/scripted/moves';
 import { perform } from '@/features/pose/scripted/perform';
+import { squatting } from '@/features/pose/scripted/postures';
 import { walkBack, walkTo } from '@/features/pose/scripted/walking';
 
 import { mapKeypoints, ON_THE_FLOOR, play, playFrames } from '../support/counting';
@@ -114,7 +123,8 @@ describe('feedback', () => {
   test.each([
     ['Go lower', squat({ reps: 2, depth: 0.2 })],
     ['Stand all the way up', squat({ reps: 3, riseTo: 0.3 })],
-    ['Stay on your feet, chest up', [getDown(pushup()), pushup()]],
+    ['Stay on your feet', [getDown(pushup()), pushup()]],
+    ['Keep your chest up', [moveInto({ ...squatting(0.4), lean: 80 }, 1000), stand(1000)]],
   ])('a try that does not count says "%s"', (hint, script) => {
     expect(squats(script)).toMatchObject({ reps: 0, hints: [hint] });
   });

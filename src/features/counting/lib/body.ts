@@ -47,3 +47,10 @@ export function sidesWith<Joint extends LimbJoint>(
 export function shoulderWidth({ left, right }: Body): number {
   return left.shoulder && right.shoulder ? distance(left.shoulder, right.shoulder) : NaN;
 }
+
+export type Measure = (from: Keypoint, to: Keypoint) => number;
+
+/** A measure of one bone, for each side on which it is seen. */
+export function alongBone(body: Body, from: LimbJoint, to: LimbJoint, measure: Measure): number[] {
+  return sidesWith(body, [from, to]).map((limbs) => measure(limbs[from], limbs[to]));
+}

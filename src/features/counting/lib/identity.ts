@@ -1,6 +1,6 @@
 import type { LimbJoint } from '@/features/pose/types';
 
-import { type Body, shoulderWidth, sidesWith } from './body';
+import { alongBone, type Body, shoulderWidth, sidesWith } from './body';
 import { centre, distance, mean, median } from './geometry';
 
 const BONES: [LimbJoint, LimbJoint][] = [
@@ -21,9 +21,7 @@ const MAX_GROWTH_PER_SECOND = 0.3;
 const MAX_EXCUSED_SECONDS = 0.25;
 
 function boneLengths(body: Body): number[] {
-  const limbs = BONES.map(([from, to]) =>
-    mean(sidesWith(body, [from, to]).map((side) => distance(side[from], side[to])))
-  );
+  const limbs = BONES.map(([from, to]) => mean(alongBone(body, from, to, distance)));
   return [...limbs, shoulderWidth(body)];
 }
 

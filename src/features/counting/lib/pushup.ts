@@ -39,6 +39,8 @@ type ArmsBySide = Partial<Record<Side, Arm>>;
 /** One trip of the shoulders from the top down and back. */
 interface Dip {
   tops: ArmsBySide;
+  /** For each arm, the shortest reach at which it has been seen straight. */
+  straightReach: Record<Side, number>;
   bottoms: ArmsBySide;
   bentSides: Set<Side>;
   lowestBend: number;
@@ -47,9 +49,17 @@ interface Dip {
   seenForMs: number;
 }
 
-function dipFrom(arms: Arm[], earlierTops: ArmsBySide = {}): Dip {
+function dipFrom(arms: Arm[], earlier?: Dip): Dip {
+  const tops = { ...earlier?.tops };
+  const straightReach = { left: Infinity, right: Infinity, ...earlier?.straightReach };
+  for (const arm of arms) {
+    tops[arm.side] = arm;
+    if (arm.extension <= STRAIGHT) continue;
+    straightReach[arm.side] = Math.min(straightReach[arm.side], reachOf(arm));
+  }
   return {
-    tops: { ...earlierTops, ...Object.fromEntries(arms.map((arm) => [arm.side, arm])) },
+    tops,
+    straightReach,
     bottoms: {},
     bentSides: new Set(),
     lowestBend: Infinity,
@@ -68,13 +78,10 @@ const isNearlyStraight = (arm: Arm): boolean => arm.extension > NEARLY_STRAIGHT 
 /** The far arm is often drawn straight too soon, so the other must be at least halfway up. */
 const noArmLags = (arms: Arm[]): boolean => arms.every(({ extension }) => extension > HALFWAY_UP);
 
-/** An arm that reaches as far as when it was last straight is straight, wherever its elbow is drawn. */
-function isStraight(arm: Arm, { tops }: Dip): boolean {
+/** An arm that reaches as far as when it was straight is straight, wherever its elbow is drawn. */
+function isStraight(arm: Arm, { straightReach }: Dip): boolean {
   if (!isNearlyStraight(arm) || arm.bend < BENT) return false;
-  const top = tops[arm.side];
-  return (
-    arm.extension > STRAIGHT || (!!top && top.extension > STRAIGHT && reachOf(arm) >= reachOf(top))
-  );
+  return arm.extension > STRAIGHT || reachOf(arm) >= straightReach[arm.side];
 }
 
 /** The arm that bent must be the one that straightens, unless it has gone out of sight. */
@@ -153,7 +160,7 @@ function createJudge(): Judge {
       noteDescent(dip, arms, ts);
       return coach(dip, Math.min(...arms.map(({ bend }) => bend)), ts);
     }
-    dip = dipFrom(arms, dip.tops);
+    dip = dipFrom(arms, dip);
     hoveringFor(false, ts);
     return hidesBend(body, arms) && !verdict.paid ? { progress: 0, hint: HINTS.headOn } : verdict;
   };

@@ -1,9 +1,10 @@
 import type { ExerciseRules } from '../types';
 import { clamp } from './geometry';
 import { createLandings } from './landing';
+import { isBowing, isOnFeet } from './posture';
 import { createRepCounter, type Judge, type Verdict } from './repeating';
 import { createSpell } from './spell';
-import { isOnFeet } from './stance';
+
 import { createStandingGauge, type Height } from './standing';
 
 // The hips' drop, in thigh lengths.
@@ -16,13 +17,14 @@ const MIN_FOLD_SHARE_OF_DROP = 0.7;
 const MIN_KNEE_BEND_DEGREES = 15;
 /** Walking folds the legs a little, so feet that have moved need a fold that no stride has. */
 const DEEPEST_STRIDE = 0.45;
-/** A dip that also ends on another spot needs more still. */
-const DEEPEST_WALK = 0.7;
+/** A shallower dip that ends on another spot was a walk, and one with a bow picked something up. */
+const UNMISTAKABLE_FOLD = 0.7;
 /** Legs folded this far have not stood up, whatever a nudged phone does to the hips' height. */
 const STILL_FOLDED = 0.4;
 
 /** A dip seen for less than this is one bad frame. */
 const MIN_DIP_MS = 100;
+const REAL_TRY_MS = 250;
 const OFF_FEET_MS = 400;
 const STALL_MS = 1500;
 
@@ -30,7 +32,9 @@ const HINTS = {
   notStanding: 'Stand up straight to start',
   shallow: 'Go lower',
   notUp: 'Stand all the way up',
-  offFeet: 'Stay on your feet, chest up',
+  offFeet: 'Stay on your feet',
+  walked: 'Keep your feet in place',
+  bowed: 'Keep your chest up',
 };
 
 /** One trip of the hips below standing. */
@@ -42,6 +46,7 @@ interface Dip {
   /** The smallest drop since the user last sank. */
   recovery: number;
   offFeet: boolean;
+  bowed: boolean;
 }
 
 /** The part of the drop that the legs account for. */
@@ -76,11 +81,16 @@ function createJudge(): Judge {
   }
 
   function judgeDip(ended: Dip, { stepped }: Height, ts: number): Verdict {
-    const { startedAt, lastSeenAt, depth, deepestFold, offFeet } = ended;
-    const walked = stepped && deepestFold < DEEPEST_WALK;
-    if (offFeet || walked || lastSeenAt - startedAt < MIN_DIP_MS || depth < REAL_TRY)
-      return { progress: 0 };
-    if (depth < DEEP_ENOUGH) return { progress: 0, hint: HINTS.shallow };
+    const { startedAt, lastSeenAt, depth, deepestFold, offFeet, bowed } = ended;
+    const lastedMs = lastSeenAt - startedAt;
+    if (offFeet || lastedMs < MIN_DIP_MS) return { progress: 0 };
+    if (depth < DEEP_ENOUGH) {
+      const tried = depth >= REAL_TRY && lastedMs >= REAL_TRY_MS && !stepped;
+      return { progress: 0, hint: tried ? HINTS.shallow : undefined };
+    }
+    if ((stepped || bowed) && deepestFold < UNMISTAKABLE_FOLD) {
+      return { progress: 0, hint: bowed ? HINTS.bowed : HINTS.walked };
+    }
     return { progress: 0, paid: !landings.absorbs(startedAt, ts) };
   }
 
@@ -101,8 +111,10 @@ function createJudge(): Judge {
         deepestFold: 0,
         recovery: 0,
         offFeet: false,
+        bowed: false,
       };
       dip.offFeet ||= offFeet;
+      dip.bowed ||= isBowing(body);
       return followDip(dip, height, ts);
     }
     const ended = dip;

@@ -1,8 +1,5 @@
-import type { Keypoint, LimbJoint } from '@/features/pose/types';
-
-import { type Body, shoulderWidth, sidesWith } from './body';
-import { angleIn3D, centre, distance, elevation, mean, meanOfKnown, mostOfKnown } from './geometry';
-import { slopeFrom } from './slope';
+import { alongBone, type Body, type Measure, shoulderWidth, sidesWith } from './body';
+import { angleIn3D, centre, distance, mean, meanOfKnown, mostOfKnown } from './geometry';
 
 /** How the legs stand in one frame, in picture units. What is not seen is NaN. */
 export interface Stance {
@@ -34,35 +31,17 @@ export interface Descent {
   stepped: boolean;
 }
 
-// Degrees above level.
-const MIN_STANDING_THIGH = 62;
-const MIN_STANDING_THIGH_3D = 50;
-const MIN_STANDING_TRUNK = 50;
-const MIN_LOCKED_THIGH_3D = 72;
-const MIN_LOCKED_KNEE_3D = 157;
-const MIN_SQUATTING_TRUNK = 12;
-const MIN_SQUATTING_SHIN = 20;
-const MIN_SHOULDERS_OVER_FEET = 42;
-/** Head-on, a bent leg still looks upright, but its thigh looks short. */
-const MIN_STANDING_THIGH_OVER_SHIN = 0.65;
 /** In a shallow squat, the thighs make this share of the drop and the shins the rest. */
 const THIGH_SHARE_OF_FOLD = 0.7;
 /** In thigh lengths. */
 const MAX_SHUFFLE = 0.5;
+/** Shoulders narrower than this, in thigh lengths, are turned, and may widen without coming nearer. */
 const FACING_WIDTH = 0.72;
-const MIN_SCALE_ON_THE_SPOT = 0.92;
-
-type Measure = (from: Keypoint, to: Keypoint) => number;
-
-function alongBone(body: Body, from: LimbJoint, to: LimbJoint, measure: Measure): number[] {
-  return sidesWith(body, [from, to]).map((limbs) => measure(limbs[from], limbs[to]));
-}
+const MIN_SCALE_ON_THE_SPOT = 0.9;
 
 const rise: Measure = (from, to) => from.y - to.y;
 const lengthAcrossView: Measure = (from, to) =>
   from.world && to.world ? Math.hypot(from.world.x - to.world.x, from.world.y - to.world.y) : NaN;
-const elevation3D: Measure = (from, to) =>
-  from.world && to.world ? elevation(from.world, to.world) : NaN;
 
 function measureNearness(body: Body): number {
   const total = (measure: Measure) =>
@@ -96,7 +75,7 @@ export function measureStance(body: Body): Stance {
   };
 }
 
-/** How much smaller the body looks. Leaning only shortens a part, so the best-kept part is believed. */
+/** How much smaller the body looks. Without a 3D pose, by its best-kept part: leaning only shortens. */
 function shrinkage(standing: Stance, now: Stance): number {
   const measured = now.nearness / standing.nearness;
   if (Number.isFinite(measured)) return measured;
@@ -125,33 +104,4 @@ export function descentFrom(standing: Stance, now: Stance): Descent {
     kneeBend: standing.kneeAngle - now.kneeAngle,
     stepped: scale < MIN_SCALE_ON_THE_SPOT || footTravel > MAX_SHUFFLE * standing.thigh,
   };
-}
-
-// Each test below asks whether anything speaks against it, so that an unseen joint (NaN) does not.
-
-export function couldBeStanding(body: Body, { thigh, shin }: Stance): boolean {
-  return !(
-    mean(alongBone(body, 'knee', 'hip', elevation)) < MIN_STANDING_THIGH ||
-    mean(alongBone(body, 'knee', 'hip', elevation3D)) < MIN_STANDING_THIGH_3D ||
-    slopeFrom(body, 'hip') < MIN_STANDING_TRUNK ||
-    thigh / shin < MIN_STANDING_THIGH_OVER_SHIN ||
-    !isOnFeet(body)
-  );
-}
-
-/** False when kneeling, lying or down on the hands. */
-export function isOnFeet(body: Body): boolean {
-  return !(
-    slopeFrom(body, 'hip') < MIN_SQUATTING_TRUNK ||
-    slopeFrom(body, 'ankle') < MIN_SHOULDERS_OVER_FEET ||
-    mostOfKnown(alongBone(body, 'ankle', 'knee', elevation)) < MIN_SQUATTING_SHIN
-  );
-}
-
-/** True only when the 3D pose shows, beyond doubt, that both legs are straight. */
-export function hasLockedKnees(body: Body, { kneeAngle }: Stance): boolean {
-  return (
-    kneeAngle >= MIN_LOCKED_KNEE_3D &&
-    mean(alongBone(body, 'knee', 'hip', elevation3D)) >= MIN_LOCKED_THIGH_3D
-  );
 }

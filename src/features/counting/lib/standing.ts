@@ -1,19 +1,14 @@
 import type { Body } from './body';
+import { createClimbMeter } from './climb';
 import { ease } from './geometry';
+import { couldBeStanding, hasLockedKnees } from './posture';
 import { createSpell } from './spell';
-import {
-  couldBeStanding,
-  type Descent,
-  descentFrom,
-  hasLockedKnees,
-  measureStance,
-  type Stance,
-} from './stance';
+import { type Descent, descentFrom, measureStance, type Stance } from './stance';
 
 export interface Height extends Descent {
   /** Upright on straight legs, though not at the height that was learned. */
   standsElsewhere: boolean;
-  /** Thigh lengths a second at which the knees rise on straight legs, as they do only in the air. */
+  /** How fast the body rises on straight legs, as it does only in the air. */
   climb: number;
 }
 
@@ -30,8 +25,6 @@ const MAX_JUMP_MS = 900;
 const SETTLING_MS = 300;
 const MISLEARNED_AFTER_MS = 100;
 const SMOOTHING_LAG_MS = 250;
-/** Speed is measured over at least this long, or jitter would pass for it. */
-const CLIMB_SPAN_MS = 90;
 
 function easeStance(from: Stance, to: Stance, elapsedMs: number): Stance {
   const eased = { ...from };
@@ -39,17 +32,6 @@ function easeStance(from: Stance, to: Stance, elapsedMs: number): Stance {
     eased[measure] = ease(from[measure], to[measure], elapsedMs, SMOOTHING_LAG_MS);
   }
   return eased;
-}
-
-function createClimbMeter(): (straight: boolean, stance: Stance, ts: number) => number {
-  let mark: { kneeY: number; ts: number } | null = null;
-  return (straight, { hipY, overKnees, thigh }, ts) => {
-    const kneeY = hipY + overKnees;
-    const from = mark;
-    if (from && straight && ts - from.ts < CLIMB_SPAN_MS) return 0;
-    mark = straight ? { kneeY, ts } : null;
-    return from && straight ? ((from.kneeY - kneeY) / thigh / (ts - from.ts)) * 1000 : 0;
-  };
 }
 
 /**
