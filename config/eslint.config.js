@@ -38,6 +38,14 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       // Nothing in the app is logged, so no keypoint can be.
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.raw=/^[\'"]/])',
+          message: 'A browser shows text that is outside a Text, but on a phone it is an error.',
+        },
+      ],
     },
   },
   {

@@ -26,7 +26,7 @@ export function ShieldState({ isLocked, children }: Props) {
             {selection ? describeSelection(selection) : 'No apps'} {isLocked ? 'blocked' : 'open'}
           </Text>
         </View>
-      </View>{' '}
+      </View>
       {children}
     </View>
   );
