@@ -1,10 +1,11 @@
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, space } from '@/theme/spacing';
 import { useColors } from '@/theme/useColors';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { Modal } from './Modal';
 import { Text } from './Text';
 
 interface Props {
@@ -15,7 +16,7 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Asks before something that cannot be undone. Shown for as long as it is mounted. */
+/** Asks before something that cannot be undone. */
 export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onCancel }: Props) {
   const { scrim } = useColors();
   return (

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/shared/ui/Button';
 import { Icon } from '@/shared/ui/Icon';
+import { Modal } from '@/shared/ui/Modal';
 import { Tappable } from '@/shared/ui/Tappable';
 import { Text } from '@/shared/ui/Text';
 import { space } from '@/theme/spacing';

@@ -1,7 +1,8 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 
 import { trackEvent } from '@/features/stats/stats';
+import { TapGuard } from '@/shared/ui/TapGuard';
 
 interface Props {
   /** Never a path, which can carry whatever a link put in it. */
@@ -9,7 +10,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Counts a view each time the screen inside it comes to the front. */
+/** Each time the screen inside it comes to the front, counts a view and guards its controls. */
 export function ScreenView({ routeName, children }: Props) {
   useFocusEffect(
     useCallback(
@@ -17,5 +18,10 @@ export function ScreenView({ routeName, children }: Props) {
       [routeName]
     )
   );
-  return children;
+  return (
+    <>
+      {children}
+      <TapGuard key={String(useIsFocused())} />
+    </>
+  );
 }

@@ -4,6 +4,7 @@ import { StatusBar, View } from 'react-native';
 
 import type { PoseSource } from '@/features/pose/types';
 import type { Exercise } from '@/shared/exercises';
+import { TapGuard } from '@/shared/ui/TapGuard';
 import { darkColors } from '@/theme/colors';
 import { FixedColors } from '@/theme/useColors';
 
@@ -28,10 +29,11 @@ function StayAwake() {
 
 /** What the session asks of the phone while it runs, and gives back when it stops. */
 function WhileRunning({ session }: { session: LiveSession }) {
-  if (useScene(session, ({ status }) => status.kind === 'stopped')) return null;
+  const state = useScene(session, (scene) => scene.state);
+  if (state === 'finished') return null;
   return (
     <>
-      <StayAwake />
+      {state !== 'paused' && <StayAwake />}
       <StatusBar hidden barStyle="light-content" />
     </>
   );
@@ -48,6 +50,7 @@ export function Workout({ exercise, Source }: { exercise: Exercise; Source: Pose
             <WhileRunning session={session} />
             <CameraStage session={session} Source={Source} />
             <SessionOverlay session={session} />
+            <TapGuard />
           </>
         )}
       </View>

@@ -1,0 +1,2 @@
+/** The browser's Back belongs to its history. */
+export function useSystemBack(): void {}
