@@ -22,7 +22,7 @@ async function payInterruptedSession(): Promise<string | null> {
       `Your last session was cut short. The ${formatTenths(paid.earnedTenths)} min you earned are in your balance.`
     );
   } catch {
-    return 'The reps from your last session are safe, but could not be added to your balance yet. Free some storage and reopen the app.';
+    return 'The reps from your last session are safe, but could not be added to your balance yet. Free some storage, then quit the app and open it again.';
   }
 }
 

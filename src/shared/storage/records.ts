@@ -66,6 +66,12 @@ export async function replaceRecord<T>(key: string, saved: T | undefined, value:
   }
 }
 
+export async function eraseRecord(key: string): Promise<void> {
+  await AsyncStorage.multiRemove([key]).catch(() => {
+    throw new StorageError('unwritable', key);
+  });
+}
+
 export async function eraseRecords(): Promise<void> {
   // AsyncStorage.clear() fails on iOS when nothing has been stored yet.
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());

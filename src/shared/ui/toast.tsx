@@ -8,8 +8,12 @@ import { useColors } from '@/theme/useColors';
 import { Card } from './Card';
 import { Text } from './Text';
 
+const MIN_SHOWN_MS = 4000;
+const READING_MS_PER_LETTER = 70;
+
 export function showToast(message: string): void {
-  Toast.show({ type: 'notice', text1: message });
+  const visibilityTime = Math.max(MIN_SHOWN_MS, message.length * READING_MS_PER_LETTER);
+  Toast.show({ type: 'notice', text1: message, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
