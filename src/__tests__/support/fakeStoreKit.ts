@@ -26,6 +26,8 @@ function createFakeStoreKit() {
         past: [],
         /** 'success', 'unverified', 'pending', 'cancelled' or 'refused'. */
         purchaseOutcome: 'success',
+        /** False cancels the password prompt of a restore. */
+        signsIn: true,
         /** Awaited by each call that needs the network: return a slow promise for a slow store. */
         beforeRequest: () => {},
         calls: [],
@@ -65,6 +67,7 @@ function createFakeStoreKit() {
       async sync() {
         store.calls.push('sync');
         await needNetwork();
+        return store.signsIn;
       },
       async showManageSubscriptions() {
         store.calls.push('manage');

@@ -32,6 +32,7 @@ export function buyPlan(store: EntitlementService, plan: Plan): Promise<Purchase
 /** Resolves with what to tell the user. */
 export function restorePurchases(store: EntitlementService): Promise<string> {
   const request = store.restore().then(async (entitlement) => {
+    if (!entitlement) return 'Restore was cancelled. Your plan has not changed.';
     await acceptEntitlement(entitlement);
     return isSubscribed(entitlement)
       ? 'Your subscription is restored.'

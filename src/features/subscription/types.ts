@@ -26,7 +26,8 @@ export type Purchase =
 export interface EntitlementService {
   getEntitlement(): Promise<Entitlement>;
   startPurchase(plan: Plan): Promise<Purchase>;
-  restore(): Promise<Entitlement>;
+  /** Null when the user cancels the store's sign-in. */
+  restore(): Promise<Entitlement | null>;
   manage(): Promise<void>;
   getOffers(): Promise<Offer[]>;
   /** Renewals, approvals and refunds. Returns the way to stop listening. */

@@ -68,8 +68,7 @@ export const appStoreService: EntitlementService = {
     return { outcome: 'purchased', entitlement: granted(result.transaction) };
   },
   async restore() {
-    await StoreKit.sync();
-    return getEntitlement();
+    return (await StoreKit.sync()) ? getEntitlement() : null;
   },
   manage: () => StoreKit.showManageSubscriptions(),
   onChange(listener) {
