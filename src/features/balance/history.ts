@@ -10,7 +10,7 @@ import type { HistoryEntry } from './types';
 // History is kept in pages, so that filing an entry costs the same after ten years as on day one.
 const PAGE_SIZE = 20;
 
-export interface HistoryPage {
+interface HistoryPage {
   /** Pages count up from 0, the oldest. */
   number: number;
   /** Newest first. */

@@ -2,8 +2,8 @@ import type { Exercise } from '@/shared/exercises';
 import { type Guard, isCount, shape } from '@/shared/storage/guards';
 import { createStoredValue } from '@/shared/storage/storedValue';
 
-export const MIN_RATE_TENTHS = 1;
-export const MAX_RATE_TENTHS = 50;
+const MIN_RATE_TENTHS = 1;
+const MAX_RATE_TENTHS = 50;
 const STARTING_RATE_TENTHS = 10;
 
 const isRate: Guard<number> = (value): value is number =>

@@ -6,7 +6,7 @@ import { createQueue } from '@/shared/queue';
 
 export const RETRY_AFTER_MS = 10_000;
 
-export interface FinishedSession extends OpenSession {
+interface FinishedSession extends OpenSession {
   /** True when it ended by itself, with nobody in sight. */
   unattended: boolean;
 }

@@ -4,7 +4,7 @@ import { createQueue } from '../queue';
 import type { Guard } from './guards';
 import { eraseRecords, readRecord, replaceRecord } from './records';
 
-export interface StoredValue<T> {
+interface StoredValue<T> {
   /** The last value read or written. What failed to save is never shown. */
   get(): T;
   useValue<Part>(select: (value: T) => Part): Part;

@@ -30,7 +30,7 @@ export function describeLimit(chosen: AppPick | null, limit: number): string {
   return `Free use covers ${limit} app, category or website.`;
 }
 
-export type PickChange = 'none' | 'tooMany' | 'adds' | 'removes';
+type PickChange = 'none' | 'tooMany' | 'adds' | 'removes';
 
 /** A pick that both adds and removes counts as removing, because that is what needs confirming. */
 export function classifyPick(

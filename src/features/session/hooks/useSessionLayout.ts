@@ -10,7 +10,7 @@ const BORDER_WIDTH = 10;
 const SCREEN_CORNER = 48;
 const PANEL_SHARE_IN_LANDSCAPE = 0.38;
 
-export interface SessionLayout {
+interface SessionLayout {
   landscape: boolean;
   scale: number;
   border: { borderWidth: number; borderRadius: number };

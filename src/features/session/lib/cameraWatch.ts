@@ -12,7 +12,7 @@ export interface CameraHealth {
   restarts: number;
 }
 
-export interface CameraWatch {
+interface CameraWatch {
   frame(now: number): void;
   fault(fault: SourceFault, now: number): void;
   /** The camera has been turned on again, after the app was in the background. */

@@ -16,7 +16,7 @@ export interface Scene extends Omit<SessionView, 'hint'> {
   missing: LimbJoint[];
 }
 
-export interface Coach {
+interface Coach {
   see(frame: PoseFrame, now: number): void;
   fault(fault: SourceFault, now: number): void;
   pause(): void;

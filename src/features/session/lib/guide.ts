@@ -14,7 +14,7 @@ export interface Guidance {
   shaky: boolean;
 }
 
-export interface Guide {
+interface Guide {
   see(frame: PoseFrame, now: number): void;
   /** Steady enough to show. Call it as time passes, frames or none. */
   read(now: number): Guidance;

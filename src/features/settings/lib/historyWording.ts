@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import { TENTHS_PER_MINUTE } from '@/features/balance/lib/spending';
 import type { ActiveUnlock, HistoryEntry } from '@/features/balance/types';
 import { EXERCISE_NAMES } from '@/shared/exercises';
 import { formatCount, formatTenths } from '@/shared/format';
@@ -17,7 +18,7 @@ function describeUnlock(startedAt: string, spent: number, refunded: number): Ent
     title: `Unlock, ${spent} min`,
     time: moment(startedAt).format('lll'),
     note: refunded > 0 ? `Relocked early, ${refunded} min refunded` : undefined,
-    change: `${spent > refunded ? '−' : ''}${formatTenths((spent - refunded) * 10)} min`,
+    change: `${spent > refunded ? '−' : ''}${formatTenths((spent - refunded) * TENTHS_PER_MINUTE)} min`,
   };
 }
 
