@@ -24,3 +24,11 @@ export async function expectPaid(page, reps) {
   await page.reload();
   await expect(shown(page, `Balance: ${reps}.0 min`)).toBeVisible();
 }
+
+/** How much of the rep meter is filled, from 0 to 1. */
+export function repMeterShare(page) {
+  return page.getByTestId('rep-meter').evaluate((track) => {
+    const { left, width } = track.getBoundingClientRect();
+    return (track.firstElementChild.getBoundingClientRect().right - left) / width;
+  });
+}

@@ -41,3 +41,22 @@ export function seedOnboarded(page, changes = {}) {
   const preferences = { onboardingDone: true, statsEnabled: true, installId: null };
   return seedStorage(page, { preferences: { ...preferences, spokenCues: true, ...changes } });
 }
+
+export function seedLedger(page, changes) {
+  const idle = { updatedAt: null, openSession: null, lastDeposit: null, unlock: null, unfiled: [] };
+  return seedStorage(page, { ledger: { ...idle, ...changes } });
+}
+
+/** Blocks these pretend apps. */
+export function seedSelection(page, names) {
+  const current = {
+    id: 'seeded',
+    tokens: btoa(names.join(',')),
+    appCount: names.length,
+    categoryCount: 0,
+    websiteCount: 0,
+    updatedAt: '2027-01-01T10:00:00.000Z',
+    voided: false,
+  };
+  return seedStorage(page, { selection: { current, pending: null } });
+}
