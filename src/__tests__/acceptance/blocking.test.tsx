@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import {
+  expectShown,
+  expectText,
   killApp,
   launchApp,
   pass,
@@ -43,8 +45,6 @@ async function leaveAndReturn(whileAway) {
   await setAppState('active');
 }
 
-const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
-const expectLabel = (label) => expect(screen.getByLabelText(label)).toBeOnTheScreen();
 const unlockButton = () => screen.getByRole('button', { name: 'Unlock' });
 
 describe('spending', () => {
@@ -55,16 +55,16 @@ describe('spending', () => {
 
     await unlockFor(6);
     expect(phone.isShielded(APP)).toBe(false);
-    expectLabel('Balance: 4.0 min');
+    expectShown('Balance: 4.0 min');
     expectText('Unlocked');
-    expectLabel('Time left: 6:00');
+    expectShown('Time left: 6:00');
 
     await leaveAndReturn(() => phone.sleep(2 * MINUTE));
     await pass(3000);
-    expectLabel('Time left: 3:57');
+    expectShown('Time left: 3:57');
     expectText('Relock now to get 4 min back');
     await tap('Relock now');
-    expectLabel('Balance: 8.0 min');
+    expectShown('Balance: 8.0 min');
     expectText('Locked');
     expect(screen.queryByText('Relock now')).toBeNull();
     expect(phone.isShielded(APP)).toBe(true);
@@ -88,7 +88,7 @@ describe('spending', () => {
 
     await launchApp();
     expectText('Locked');
-    expectLabel('Balance: 9.0 min');
+    expectShown('Balance: 9.0 min');
   });
 
   test('check 8: with a balance of 0.4, Unlock is disabled', async () => {
@@ -105,7 +105,7 @@ describe('spending', () => {
     await launchWith();
     await unlockFor(1);
     await pass(59_000);
-    expectLabel('Time left: 0:01');
+    expectShown('Time left: 0:01');
     await pass(1000);
     expectText('Locked');
     expect(phone.isShielded(APP)).toBe(true);
@@ -117,7 +117,7 @@ describe('spending', () => {
     const button = unlockButton();
     act(() => [1, 2].forEach(() => fireEvent.press(button)));
     await pass();
-    expectLabel('Balance: 5.0 min');
+    expectShown('Balance: 5.0 min');
   });
 
   test('a refused schedule leaves the apps locked and the balance whole, and says so', async () => {
@@ -130,7 +130,7 @@ describe('spending', () => {
 
     phone.refuses = () => false;
     await tap('Unlock');
-    expectLabel('Balance: 4.0 min');
+    expectShown('Balance: 4.0 min');
   });
 
   test('a full disk is reported, and opens nothing', async () => {
@@ -211,7 +211,7 @@ describe('access', () => {
     await unlockFor(6);
     await leaveAndReturn(() => phone.revokeAccess());
     expectText('Blocking is off');
-    expectLabel('Balance: 9.0 min');
+    expectShown('Balance: 9.0 min');
   });
 
   test('a shield that does not go up is not shown as Locked', async () => {

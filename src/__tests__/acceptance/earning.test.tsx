@@ -4,10 +4,10 @@ import { absent, getDown, hold, plank, pushup, squat, stand } from '@/features/p
 import { walkBack, walkOut } from '@/features/pose/scripted/walking';
 import { perform } from '@/features/pose/scripted/perform';
 
-import { killApp, launchApp, pass, tap } from '../support/app';
+import { expectShown, killApp, launchApp, pass, tap } from '../support/app';
 import { fakeCamera } from '../support/fakeCamera';
 import { fakeStorage } from '../support/fakeStorage';
-import { BANNER, expectShown, openSession, startSquats } from '../support/session';
+import { BANNER, openSession, startSquats } from '../support/session';
 
 test('check 1: five squats after the countdown deposit 5.0 minutes', async () => {
   await startSquats();

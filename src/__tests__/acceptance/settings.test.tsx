@@ -2,13 +2,21 @@ import { screen } from 'expo-router/testing-library';
 
 import { squat, stand } from '@/features/pose/scripted/moves';
 
-import { killApp, launchApp, pass, seedOnboarded, setAppState, tap } from '../support/app';
+import {
+  expectShown,
+  flip,
+  killApp,
+  launchApp,
+  pass,
+  seedOnboarded,
+  setAppState,
+  tap,
+} from '../support/app';
 import { pickInSystemPicker, seedSelection } from '../support/blocking';
-import { flip } from '../support/controls';
 import { fakeCamera } from '../support/fakeCamera';
 import { fakeScreenTime } from '../support/fakeScreenTime';
 import { fakeStorage } from '../support/fakeStorage';
-import { expectShown, READY_MS } from '../support/session';
+import { READY_MS } from '../support/session';
 import { letSocketsRun, until, withStatsEndpoint } from '../support/statsEndpoint';
 
 const endpoint = withStatsEndpoint();

@@ -1,6 +1,4 @@
-import { expect, seedOnboarded, seedStorage, test } from './support/test';
-
-const LEDGER = { updatedAt: null, openSession: null, lastDeposit: null, unlock: null, unfiled: [] };
+import { expect, seedLedger, seedOnboarded, test } from './support/test';
 
 test('a pretend app is shielded, unlocked, and relocked on time after a reload', async ({
   page,
@@ -9,7 +7,7 @@ test('a pretend app is shielded, unlocked, and relocked on time after a reload',
   const shield = page.getByRole('heading', { name: 'Locked by Earned Time' });
   await page.clock.install();
   await seedOnboarded(page);
-  await seedStorage(page, { ledger: { ...LEDGER, balanceTenths: 100 } });
+  await seedLedger(page, { balanceTenths: 100 });
 
   await page.goto('/apps');
   await button('Choose apps').click();

@@ -1,11 +1,11 @@
+import { press } from './support/earning';
 import { expect, test } from './support/test';
 
 test('a new user picks, earns, spends, relocks, reads the history and resets', async ({
   page,
   context,
 }) => {
-  const button = (name) => page.getByRole('button', { name, exact: true });
-  const tap = (name) => button(name).click();
+  const tap = (name) => press(page, name);
   const expectText = (text) => expect(page.getByText(text).first()).toBeVisible();
   const expectBalance = (minutes) =>
     expect(page.getByLabel(`Balance: ${minutes.toFixed(1)} min`, { exact: true })).toBeVisible();

@@ -1,18 +1,12 @@
+import { BANNER, repMeterShare } from './support/earning';
 import { expect, seedOnboarded, test } from './support/test';
-
-const BANNER = "Step back — we can't see you";
 
 test.beforeEach(({ page }) => seedOnboarded(page));
 
 test("the meter follows each rep, and the browser's Back acts as Finish", async ({ page }) => {
   await page.goto('/earn');
   await page.getByRole('button', { name: 'Squats demo' }).click();
-  const meter = page.getByTestId('rep-meter');
-  const filledShare = () =>
-    meter.evaluate((track) => {
-      const { left, width } = track.getBoundingClientRect();
-      return (track.firstElementChild.getBoundingClientRect().right - left) / width;
-    });
+  const filledShare = () => repMeterShare(page);
   await expect.poll(filledShare, { intervals: [50] }).toBeGreaterThan(0.45);
   await expect(page.getByLabel('Reps: 5')).toBeVisible();
   await expect.poll(filledShare).toBeLessThan(0.1);

@@ -1,5 +1,6 @@
+import { BANNER, press } from './support/earning';
 import { auditScreen, enlargeText } from './support/largestText';
-import { expect, seedOnboarded, seedStorage, test } from './support/test';
+import { expect, seedLedger, seedOnboarded, test } from './support/test';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -15,8 +16,6 @@ const SESSION = {
   rateTenths: 50,
   earnedTenths: 6400,
 };
-
-const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 /** Waits for those words, then holds what is on screen to the floor. */
 async function check(page, words) {
@@ -36,10 +35,7 @@ async function check(page, words) {
 
 async function openWithMinutes(page, path) {
   await seedOnboarded(page);
-  const idle = { updatedAt: AT, openSession: null, unlock: null };
-  await seedStorage(page, {
-    ledger: { ...idle, balanceTenths: 12_345, lastDeposit: SESSION, unfiled: [SESSION] },
-  });
+  await seedLedger(page, { balanceTenths: 12_345, lastDeposit: SESSION, unfiled: [SESSION] });
   await page.goto(path);
 }
 
@@ -49,35 +45,35 @@ test.describe('at 320 pt with the largest text, controls are named and nothing o
     await page.goto('/');
     for (let step = 1; step <= 5; step++) {
       await check(page, `Step ${step} of 7`);
-      await tap(page, 'Continue');
+      await press(page, 'Continue');
     }
     await check(page, 'Step 6 of 7');
-    await tap(page, 'Choose later');
+    await press(page, 'Choose later');
     await check(page, 'Start free trial');
-    await tap(page, 'Not now');
+    await press(page, 'Not now');
     await check(page, 'No apps blocked yet');
   });
 
   test('picking, spending, Home and Settings', async ({ page }) => {
     await openWithMinutes(page, '/apps');
     await check(page, 'Choose apps');
-    await tap(page, 'Choose apps');
+    await press(page, 'Choose apps');
     await check(page, 'Arcade');
     await page.getByRole('checkbox', { name: 'Feed' }).click();
-    await tap(page, 'Done');
+    await press(page, 'Done');
     await check(page, 'Change apps');
-    await tap(page, 'Back');
+    await press(page, 'Back');
     await check(page, 'Spend minutes');
-    await tap(page, 'Open Feed');
+    await press(page, 'Open Feed');
     await check(page, 'Locked by Earned Time');
-    await tap(page, 'Close');
-    await tap(page, 'Spend minutes');
+    await press(page, 'Close');
+    await press(page, 'Spend minutes');
     await check(page, /^Unlock$/);
-    await tap(page, 'Unlock');
+    await press(page, 'Unlock');
     await check(page, /^Relock now/);
-    await tap(page, 'Settings');
+    await press(page, 'Settings');
     await check(page, 'Pushups, 128 reps');
-    await tap(page, 'Reset all data');
+    await press(page, 'Reset all data');
     await check(page, 'Erase everything');
   });
 
@@ -86,14 +82,14 @@ test.describe('at 320 pt with the largest text, controls are named and nothing o
     await check(page, 'Deposited');
     await page.goto('/earn');
     await check(page, '1.0 min / 10 s');
-    await tap(page, 'Squats');
+    await press(page, 'Squats');
     await check(page, 'Allow camera');
     await page.goto('/session?exercise=plank&demo=1&scene=empty');
     await check(page, 'Get into view');
     await page.goto('/session?exercise=squat&demo=1');
     await check(page, 'Get ready');
     await check(page, 'Counting');
-    await check(page, "Step back — we can't see you");
+    await check(page, BANNER);
   });
 
   test('an unknown link, and data that cannot be read', async ({ page }) => {

@@ -3,6 +3,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { bankSession } from '@/features/session/banking';
 
 import {
+  expectShown,
+  expectText,
+  flip,
   killApp,
   launchApp,
   pass,
@@ -12,11 +15,9 @@ import {
   tap,
 } from '../support/app';
 import { seedSelection } from '../support/blocking';
-import { flip, step } from '../support/controls';
 import { fakeScreenTime } from '../support/fakeScreenTime';
 import { fakeStorage } from '../support/fakeStorage';
 import { fakeStoreKit } from '../support/fakeStoreKit';
-import { expectShown } from '../support/session';
 import { letSocketsRun, until, withStatsEndpoint } from '../support/statsEndpoint';
 
 const AT = '2027-01-01T10:00:00.000Z';
@@ -30,7 +31,6 @@ const SESSION = {
 };
 
 const endpoint = withStatsEndpoint();
-const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const fail = () => Promise.reject(new Error('refused'));
 
 beforeEach(() => {
@@ -148,12 +148,25 @@ describe('data that cannot be used', () => {
   test('it is erased only after a confirmation', async () => {
     fakeStorage.values.set('ledger', 'damaged');
     await launchApp();
+    expect(screen.queryByText(/Reset only/)).toBeNull();
     await tap('Reset all data');
     await tap('Cancel');
     expect(fakeStorage.values.get('ledger')).toBe('damaged');
     await tap('Reset all data');
     await tap('Erase everything');
     expectText('Step 1 of 7');
+  });
+
+  test.each([
+    ['rates', 'exchange rates'],
+    ['selection', 'choice of apps'],
+    ['preferences', 'preferences'],
+  ])('damaged %s can be reset alone, and the balance is kept', async (key, name) => {
+    fakeStorage.values.set(key, 'damaged');
+    await launchApp();
+    await tap(`Reset only ${name}`);
+    expectText(key === 'preferences' ? 'Step 1 of 7' : 'Earn minutes');
+    expect(fakeStorage.get('ledger').balanceTenths).toBe(100);
   });
 
   test('damaged statistics, entitlement and history lock nobody out', async () => {
@@ -265,8 +278,8 @@ describe('Settings', () => {
     expect(fakeScreenTime.clockIsAutomatic).toBe(false);
     expect(endpoint.server.connections).toBe(connections);
 
-    for (let i = 0; i < 5; i++) await step();
-    await step('Choose later');
+    for (let i = 0; i < 5; i++) await tap('Continue');
+    await tap('Choose later');
     await tap('Not now');
     expectShown('Balance: 0.0 min');
     await until(() => fakeStorage.get('stats').events.length === 0);

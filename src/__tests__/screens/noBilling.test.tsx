@@ -1,7 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
 import { killApp, launchApp, tap } from '../support/app';
-import { step } from '../support/controls';
 
 jest.mock('@/features/blocking/platform/screenTime', () =>
   require('@/features/blocking/platform/screenTime.android')
@@ -12,11 +11,11 @@ jest.mock('@/features/subscription/services/entitlementService', () =>
 
 test('Android has no paywall in onboarding, in Settings or by a link', async () => {
   await launchApp();
-  for (let panel = 0; panel < 3; panel++) await step();
+  for (let panel = 0; panel < 3; panel++) await tap('Continue');
   expect(screen.getByText('Balance only on this phone')).toBeOnTheScreen();
-  await step('Continue without blocking');
+  await tap('Continue without blocking');
   expect(screen.getByText('Step 5 of 5')).toBeOnTheScreen();
-  await step();
+  await tap('Continue');
 
   await tap('Settings');
   expect(screen.queryByText(/Subscription|Restore|See plans/)).toBeNull();

@@ -1,10 +1,19 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
 
 import { PRIVACY_URL } from '@/features/subscription/storeConfig';
 
-import { killApp, launchApp, pass, seedOnboarded, setAppState, tap } from '../support/app';
+import {
+  expectText,
+  flip,
+  killApp,
+  launchApp,
+  pass,
+  seedOnboarded,
+  setAppState,
+  tap,
+} from '../support/app';
 import { pickInSystemPicker, seedSelection } from '../support/blocking';
-import { flip, step } from '../support/controls';
 import { fakeCamera } from '../support/fakeCamera';
 import { fakeScreenTime } from '../support/fakeScreenTime';
 import { fakeStorage } from '../support/fakeStorage';
@@ -12,7 +21,6 @@ import { fakeStoreKit } from '../support/fakeStoreKit';
 import { letSocketsRun, until, withStatsEndpoint } from '../support/statsEndpoint';
 
 const endpoint = withStatsEndpoint();
-const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const savedStatus = () => fakeStorage.get('entitlement').entitlement.status;
 const RETRY = /did not answer. Check your connection and try again/;
 
@@ -23,19 +31,19 @@ describe('onboarding', () => {
     await launchApp();
     await pass(3000);
     expectText(/maps and banking/);
-    await step();
-    await step();
+    await tap('Continue');
+    await tap('Continue');
     expect(screen.getByRole('switch', { name: 'Usage statistics' })).toBeChecked();
   }
 
   test('asks for Screen Time, the camera and apps, then shows one paywall', async () => {
     await readPanels();
-    await step();
+    await tap('Continue');
     expectText(/date and time stay automatic/);
     expect(fakeScreenTime.authorization).toBe(0);
-    await step();
+    await tap('Continue');
     expect([fakeScreenTime.authorization, fakeCamera.permission]).toEqual([2, 'undetermined']);
-    await step();
+    await tap('Continue');
     expect(fakeCamera.permission).toBe('granted');
     await tap('Choose apps');
     await pickInSystemPicker(['app:a', 'app:b']);
@@ -59,16 +67,16 @@ describe('onboarding', () => {
     fakeCamera.answer = false;
     await readPanels();
     await flip('Usage statistics');
-    await step();
-    await step();
+    await tap('Continue');
+    await tap('Continue');
     expectText('Blocking is off');
     await tap('Open Settings');
-    await step('Continue without blocking');
-    await step();
+    await tap('Continue without blocking');
+    await tap('Continue');
     expectText('Camera access is off');
     await tap('Open Settings');
     expect(settings).toHaveBeenCalledTimes(2);
-    await step('Continue without the camera');
+    await tap('Continue without the camera');
     await tap('Not now');
     expect(screen).toHavePathname('/');
     expectText('Blocking is off');
@@ -76,20 +84,31 @@ describe('onboarding', () => {
     expect(endpoint.server.connections).toBe(0);
   });
 
-  test('a double tap moves one step, and Back returns', async () => {
+  test("Back and Android's Back return a step, and only the first step lets the app go", async () => {
+    const handlers = new Set();
+    const listening = jest
+      .spyOn(BackHandler, 'addEventListener')
+      .mockImplementation((_, handler) => {
+        handlers.add(handler);
+        return { remove: () => handlers.delete(handler) };
+      });
+    const systemBack = () => [...handlers].reverse().some((handler) => handler());
     await launchApp();
     await tap('Continue');
-    await step();
+    await tap('Continue');
+    await tap('Back');
     expectText('Step 2 of 7');
-    await step('Back');
+    act(() => expect(systemBack()).toBe(true));
     expectText('Step 1 of 7');
+    expect(systemBack()).toBe(false);
+    listening.mockRestore();
   });
 
   test('someone who already subscribes sees no paywall', async () => {
     fakeStoreKit.setStatus('active');
     await launchApp();
-    for (let i = 0; i < 5; i++) await step();
-    await step('Choose later');
+    for (let i = 0; i < 5; i++) await tap('Continue');
+    await tap('Choose later');
     expect(screen).toHavePathname('/');
   });
 
@@ -145,7 +164,7 @@ describe.each(['accept', 'offline', 'hang'])('buying, with statistics on "%s"', 
     expectText('Free trial');
   });
 
-  test('Restore says what it found, and changes nothing when offline', async () => {
+  test('Restore says what it found, and changes nothing when offline or cancelled', async () => {
     await tap('Restore');
     expectText('There is no subscription to restore.');
     fakeStoreKit.setStatus('active', 'earnedtime.yearly');
@@ -154,6 +173,10 @@ describe.each(['accept', 'offline', 'hang'])('buying, with statistics on "%s"', 
     expectText(RETRY);
     expect(savedStatus()).toBe('none');
     fakeStoreKit.online = true;
+    fakeStoreKit.signsIn = false;
+    await tap('Restore');
+    expectText(/Restore was cancelled/);
+    fakeStoreKit.signsIn = true;
     await tap('Restore');
     expectText('Yearly plan');
   });

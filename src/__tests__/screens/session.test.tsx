@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { StatusBar } from 'react-native';
 
 import { readHistoryPage } from '@/features/balance/history';
 import { stepRate } from '@/features/balance/rates';
@@ -8,11 +9,21 @@ import { RETRY_AFTER_MS } from '@/features/session/banking';
 import { STALLED_AFTER_MS } from '@/features/session/lib/cameraWatch';
 import { GIVE_UP_AFTER_MS } from '@/features/session/lib/machine';
 
-import { killApp, launchApp, pass, seedOnboarded, setAppState, tap } from '../support/app';
+import {
+  expectShown,
+  expectText,
+  killApp,
+  launchApp,
+  pass,
+  seedOnboarded,
+  setAppState,
+  tap,
+} from '../support/app';
 import { fakeCamera } from '../support/fakeCamera';
 import { fakeSpeech } from '../support/fakeSpeech';
 import { fakeStorage } from '../support/fakeStorage';
-import { BANNER, expectShown, openSession, READY_MS, startSquats } from '../support/session';
+import { fillDisk, freeDisk } from '../support/process';
+import { BANNER, openSession, READY_MS, startSquats } from '../support/session';
 
 const mockScreen = { awakeHolds: 0, textRenders: 0 };
 
@@ -31,19 +42,8 @@ jest.mock('@/shared/ui/Text', () => ({
 }));
 
 const doSquats = (reps) => fakeCamera.play([squat({ reps, ms: 1000 }), stand(300)]);
-const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const savedBalance = () => fakeStorage.get('ledger')?.balanceTenths ?? 0;
 const savedReps = async () => (await readHistoryPage()).entries.map(({ reps }) => reps);
-
-function fillStorage() {
-  fakeStorage.beforeWrite = () => {
-    throw new Error('No space left');
-  };
-}
-
-function freeStorage() {
-  fakeStorage.beforeWrite = () => {};
-}
 
 describe('the Exercise Picker', () => {
   test('shows each rate', async () => {
@@ -132,7 +132,7 @@ describe('the Session screen', () => {
     await fakeCamera.play(squat({ from: 0.9, depth: 0.9, ms: 1500 }));
     expectShown('Reps: 2');
     expect(fakeStorage.get('ledger').openSession.reps).toBe(1);
-    freeStorage();
+    freeDisk();
     await pass(2000);
   });
 
@@ -166,6 +166,16 @@ describe('the Session screen', () => {
     expect(mockScreen.awakeHolds).toBe(1);
     await tap('Finish');
     expect(mockScreen.awakeHolds).toBe(0);
+  });
+
+  test('keeps the status bar light over its dark ground, and gives it back on Finish', async () => {
+    const barStyle = () => StatusBar._propsStack.at(-1).barStyle.value;
+    await startSquats();
+    await setAppState('background');
+    expect(barStyle()).toBe('light-content');
+    await setAppState('active');
+    await tap('Finish');
+    expect(barStyle()).toBe('dark-content');
   });
 
   test('pauses in the background, then restarts the countdown with the reps kept', async () => {
@@ -285,7 +295,7 @@ describe('the deposit', () => {
   test('that fails is shown, and a retry pays even the reps that were never saved', async () => {
     await startSquats();
     await doSquats(1);
-    fillStorage();
+    fillDisk();
     await doSquats(2);
     expectText('Not saved yet');
     await tap('Finish');
@@ -293,7 +303,7 @@ describe('the deposit', () => {
     await tap('Try again');
     expect(savedBalance()).toBe(0);
 
-    freeStorage();
+    freeDisk();
     await tap('Try again');
     expectShown('New balance: 3.0 min');
     expect(screen.queryByText('Not in your balance yet')).toBeNull();
@@ -302,7 +312,7 @@ describe('the deposit', () => {
   test('that fails is tried again by itself, and never collides with the next session', async () => {
     await startSquats();
     await doSquats(1);
-    fillStorage();
+    fillDisk();
     await doSquats(1);
     await tap('Finish');
     await tap('Done');
@@ -313,7 +323,7 @@ describe('the deposit', () => {
     await tap('Finish');
     await tap('Done');
 
-    freeStorage();
+    freeDisk();
     await pass(RETRY_AFTER_MS);
     expectShown('Balance: 5.0 min');
     await pass(RETRY_AFTER_MS);
@@ -343,7 +353,7 @@ describe('the deposit', () => {
       await tap('Finish');
       killed = writes > allowed;
       await killApp();
-      freeStorage();
+      freeDisk();
 
       for (let relaunch = 0; relaunch < 2; relaunch++) {
         await launchApp();

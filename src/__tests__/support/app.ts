@@ -56,3 +56,11 @@ export async function tap(name) {
   fireEvent.press(screen.getByRole('button', { name }));
   await pass();
 }
+
+export async function flip(name) {
+  fireEvent.press(screen.getByRole('switch', { name }));
+  await pass();
+}
+
+export const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+export const expectShown = (label) => expect(screen.getByLabelText(label)).toBeOnTheScreen();

@@ -1,5 +1,3 @@
-import { screen } from 'expo-router/testing-library';
-
 import { stand } from '@/features/pose/scripted/moves';
 
 import { launchApp, seedOnboarded, tap } from './app';
@@ -21,8 +19,4 @@ export async function openSession(name, preferences = {}) {
 export async function startSquats(preferences = {}) {
   await openSession('Squats', preferences);
   await fakeCamera.play(stand(READY_MS));
-}
-
-export function expectShown(label) {
-  expect(screen.getByLabelText(label)).toBeOnTheScreen();
 }
