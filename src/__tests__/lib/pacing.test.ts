@@ -21,7 +21,7 @@ test.each([
   ['a plank', plank(20_000), 4, 4.5],
   ['a rest', stand(20_000), 4, 4.5],
   ['an empty room', absent(20_000), 4, 4.5],
-  ['squats of 2.5 s', squat({ reps: 8, ms: 2500 }), 7.5, 8.5],
+  ['squats of 2.5 s', squat({ reps: 8, ms: 2500 }), 7, 8],
   ['squats of 0.7 s', squat({ reps: 30, ms: 700 }), 14, 15.1],
 ])('%s gets the frames that it needs', (_, script, fewest, most) => {
   const fps = fpsBetween(paced(script), 5000, 20_000);

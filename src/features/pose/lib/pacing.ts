@@ -2,8 +2,9 @@ import type { Landmark } from './landmarks';
 import { createMovement, isStill, type Movement, noteMovement } from './movement';
 
 export const MAX_FPS = 15;
-const MIN_MOVING_FPS = 8;
-const STILL_FPS = 4.3;
+const UNTIMED_FPS = 12;
+const MIN_MOVING_FPS = 7.5;
+const STILL_FPS = 4.1;
 /** Enough that one of them falls close to the top and one close to the bottom. */
 const FRAMES_PER_STROKE = 6.5;
 /** A body that has just vanished is sought at full pace until the banner would show. */
@@ -37,6 +38,7 @@ function wantedFps({ seenAt, movement }: Pacer, ts: number): number {
   'worklet';
   if (seenAt < ts) return ts - seenAt <= SEEK_MS ? Infinity : STILL_FPS;
   if (isStill(movement, ts)) return STILL_FPS;
+  if (movement.strokeMs === 0) return UNTIMED_FPS;
   return Math.max(MIN_MOVING_FPS, (FRAMES_PER_STROKE * 1000) / movement.strokeMs);
 }
 
