@@ -94,6 +94,15 @@ describe('lost sight', () => {
     expect(views.filter(({ ts, state }) => ts > lostAt && state !== 'lostSight')).toEqual([]);
   });
 
+  test('three good frames in a row do not end it, however long they take', () => {
+    const frames = perform(stand(8000), { fps: 5 }).map((frame, index) =>
+      index > 10 && index % 4 > 0 ? frame : nobody(frame)
+    );
+    expect(
+      playFrames('squat', frames).views.filter(({ ts, state }) => ts > 2000 && state === 'active')
+    ).toEqual([]);
+  });
+
   test('resting in view is not lost sight, even at 4 frames a second', () => {
     expect(play('squat', stand(30_000), { fps: 4 }).states).toEqual(['active']);
   });

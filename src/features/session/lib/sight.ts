@@ -3,6 +3,8 @@ export const STEADY_AFTER_MS = 300;
 
 /** Two good frames further apart than this say nothing about the time between them. */
 const MAX_FRAME_GAP_MS = 600;
+/** At a low frame rate, a joint that the model only guesses at can pass two or three in a row. */
+const MIN_STEADY_FRAMES = 4;
 const RECOVERY_RATE = LOST_AFTER_MS / STEADY_AFTER_MS;
 
 export interface Sight {
@@ -20,6 +22,7 @@ export function createSight(startedAt: number): Sight {
   let lastSeenAt = startedAt;
   let unseenMs = 0;
   let steadySince: number | null = null;
+  let steadyFrames = 0;
 
   return {
     note(seen, now) {
@@ -33,7 +36,9 @@ export function createSight(startedAt: number): Sight {
       } else {
         unseenMs = Math.min(LOST_AFTER_MS, unseenMs + gap);
         steadySince = now;
+        steadyFrames = 0;
       }
+      steadyFrames++;
       lastSeenAt = now;
     },
     isLost(now) {
@@ -41,6 +46,7 @@ export function createSight(startedAt: number): Sight {
       const nextFrameMayContinueRun = steadySince !== null && gap <= MAX_FRAME_GAP_MS;
       return !nextFrameMayContinueRun && unseenMs + gap > LOST_AFTER_MS;
     },
-    steadyForMs: () => (steadySince === null ? 0 : lastSeenAt - steadySince),
+    steadyForMs: () =>
+      steadySince === null || steadyFrames < MIN_STEADY_FRAMES ? 0 : lastSeenAt - steadySince,
   };
 }
