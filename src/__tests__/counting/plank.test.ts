@@ -60,6 +60,11 @@ describe('breaks', () => {
     expect(planks([plank(5000), absent(400), plank(4800)]).reps).toBe(1);
   });
 
+  test('at 4 frames a second, a missed frame costs nothing', () => {
+    const confidence = (_, ms) => (Math.round(ms * 0.0039) % 4 === 2 ? 0.3 : 1);
+    expect(planks(plank(10_600), { fps: 3.9, confidence }).reps).toBe(1);
+  });
+
   test('unseen for a second, the hold survives but the gap earns nothing', () => {
     expect(around(absent(1000))).toMatchObject({ reps: 1, heldSeconds: 11 });
   });

@@ -7,6 +7,8 @@ const REP_MS = PLANK_SECONDS_PER_REP * 1000;
 const MAX_PAID_GAP_MS = 500;
 /** Out of sight for up to this long, the hold survives but the gap earns nothing. */
 const MAX_UNSEEN_MS = 1500;
+/** Of any gap, up to this much is only the wait for the next frame. */
+const SLOWEST_BEAT_MS = 270;
 
 export interface Hold {
   update(ts: number, inPosition: boolean): void;
@@ -19,6 +21,7 @@ export function createHold(): Hold {
   let reps = 0;
   let totalMs = 0;
   let blockMs = 0;
+  let beatMs = 0;
   let lastHeldAt: number | null = null;
   let outOfPositionSince: number | null = null;
 
@@ -36,7 +39,8 @@ export function createHold(): Hold {
         return;
       }
       const gap = ts - (lastHeldAt ?? ts);
-      const earnedMs = gap <= MAX_PAID_GAP_MS ? gap : 0;
+      if (gap <= SLOWEST_BEAT_MS) beatMs = gap;
+      const earnedMs = gap - beatMs <= MAX_PAID_GAP_MS ? gap : 0;
       totalMs += earnedMs;
       blockMs += earnedMs;
       if (blockMs >= REP_MS) {
