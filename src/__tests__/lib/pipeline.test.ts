@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { jointConfidence } from '@/features/pose/lib/confidence';
 import { createModelInput, fillModelInput } from '@/features/pose/lib/modelInput';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { KEYPOINT_NAMES } from '@/features/pose/lib/keypointNames';
 import { hold, plank, pushup, squat, stand } from '@/features/pose/scripted/moves';

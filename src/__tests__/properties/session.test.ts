@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { plank, pushup, squat } from '@/features/pose/scripted/moves';
 import { perform } from '@/features/pose/scripted/perform';
