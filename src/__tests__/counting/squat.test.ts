@@ -119,6 +119,21 @@ test('one frame with the hips in the wrong place is no squat', () => {
   expect(playFrames('squat', frames).reps).toBe(0);
 });
 
+test.each([6, 8, 10, 14, 20])(
+  'a frame with the hips %p pixels too high costs no later squat',
+  (error) => {
+    const frames = mapKeypoints(
+      perform([stand(2000), squat({ reps: 3 }), hold(500)]),
+      (point, { ts }) => {
+        const lift =
+          { hip: error, knee: error * 0.6, ankle: error * 0.4 }[point.name.split('_')[1]] ?? error;
+        return ts === 1000 ? { ...point, y: point.y - lift } : point;
+      }
+    );
+    expect(playFrames('squat', frames).reps).toBe(3);
+  }
+);
+
 describe('feedback', () => {
   test.each([
     ['Go lower', squat({ reps: 2, depth: 0.2 })],

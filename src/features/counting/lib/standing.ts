@@ -20,6 +20,9 @@ const MAX_FOLD_OF_STRAIGHT_LEGS = 0.1;
 /** A drop that differs from the fold by more than this is the user or the phone moving. */
 const MAX_UNEXPLAINED_DROP = 0.12;
 const JITTER = 0.08;
+const MAX_MISLEARNED_DROP = 0.22;
+
+const KNEE_JITTER_DEGREES = 3;
 
 const MAX_JUMP_MS = 900;
 const SETTLING_MS = 300;
@@ -56,12 +59,14 @@ export function createStandingGauge(): StandingGauge {
     if (!learned) return null;
 
     const descent = descentFrom(learned.standing, stance);
-    const { drop, fold, stepped } = descent;
+    const { drop, fold, kneeBend, stepped } = descent;
     const straight = upright && fold <= MAX_FOLD_OF_STRAIGHT_LEGS;
     const moved = straight && (stepped || Math.abs(drop - fold) > MAX_UNEXPLAINED_DROP);
-    // Legs that measure as folded, though locked or holding the hips higher, prove a bad lesson.
-    const doubted =
-      upright && !straight && (hasLockedKnees(body, stance) || drop < -MAX_UNEXPLAINED_DROP);
+    // Measuring as low while the knees are straight, or the hips higher, proves a bad lesson.
+    const low = !straight || drop > MAX_FOLD_OF_STRAIGHT_LEGS;
+    const unbent = kneeBend < KNEE_JITTER_DEGREES && drop < MAX_MISLEARNED_DROP;
+    const higher = drop < -MAX_UNEXPLAINED_DROP;
+    const doubted = upright && low && (unbent || higher || hasLockedKnees(body, stance));
     const mislearned = doubtedFor(doubted, ts) >= MISLEARNED_AFTER_MS;
 
     if (moved) movedAt = ts;
