@@ -82,6 +82,22 @@ test('an arm that trails the other does not make a second rep', () => {
   expect(playFrames('pushup', trailing).reps).toBe(3);
 });
 
+test('a far arm that is hidden at the bottom can show the top', () => {
+  const [near, far] = [143, 165].map((top) =>
+    perform([pushup({ reps: 3, top }), hold(500)], { orientation: 'landscape' })
+  );
+  const frames = near.map((frame, index) => {
+    const confidence = frame.ts % 2000 > 300 && frame.ts % 2000 < 1600 ? 0 : 1;
+    return {
+      ...frame,
+      keypoints: frame.keypoints.map((point, joint) =>
+        point.name.startsWith('left') ? { ...far[index].keypoints[joint], confidence } : point
+      ),
+    };
+  });
+  expect(playFrames('pushup', frames).reps).toBe(3);
+});
+
 test('rows, where the hands travel and the shoulders stay, count nothing', () => {
   const frames = perform([pushup({ reps: 3 }), hold(500)], { orientation: 'landscape' });
   const shoulderY = (frame) => frame.keypoints.find(({ name }) => name === 'left_shoulder').y;

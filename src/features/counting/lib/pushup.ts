@@ -13,6 +13,7 @@ import { createSpell } from './spell';
 const BENT = 110;
 const STRAIGHT = 150;
 const NEARLY_STRAIGHT = 140;
+const MOSTLY_UP = 136;
 const REAL_TRY = 132;
 const HALFWAY_UP = 125;
 
@@ -84,11 +85,12 @@ function isStraight(arm: Arm, { straightReach }: Dip): boolean {
   return arm.extension > STRAIGHT || reachOf(arm) >= straightReach[arm.side];
 }
 
-/** The arm that bent must be the one that straightens, unless it has gone out of sight. */
+/** The far arm is hidden at the bottom, so it may show the top once the arm that bent is most of the way up. */
 function completesRep(dip: Dip, arms: Arm[]): boolean {
   const hasBent = ({ side }: Arm) => dip.bentSides.has(side);
   const bottoms = Object.values(dip.bottoms).filter(hasBent);
-  return (arms.some(hasBent) ? arms.filter(hasBent) : arms).some(
+  const mostlyUp = arms.filter(hasBent).every(({ extension }) => extension > MOSTLY_UP);
+  return (mostlyUp ? arms : arms.filter(hasBent)).some(
     (arm) =>
       isStraight(arm, dip) &&
       bottoms.some((bottom) => pressedBody(dip.tops[arm.side] ?? arm, bottom, arm))
