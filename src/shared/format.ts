@@ -1,4 +1,4 @@
-import { type Exercise, PLANK_SECONDS_PER_REP } from './exercises';
+import { type Exercise, isHeld, PLANK_SECONDS_PER_REP } from './exercises';
 
 /** 15 tenths of a minute read "1.5". */
 export function formatTenths(tenths: number): string {
@@ -6,7 +6,7 @@ export function formatTenths(tenths: number): string {
 }
 
 export function formatRate(exercise: Exercise, rateTenths: number): string {
-  const unit = exercise === 'plank' ? `${PLANK_SECONDS_PER_REP} s` : 'rep';
+  const unit = isHeld(exercise) ? `${PLANK_SECONDS_PER_REP} s` : 'rep';
   return `${formatTenths(rateTenths)} min / ${unit}`;
 }
 

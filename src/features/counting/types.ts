@@ -1,8 +1,15 @@
 import type { LimbJoint } from '@/features/pose/types';
 
-import type { Body } from './lib/body';
+import type { Body } from './body/body';
+
+/**
+ * 'ready' is the start pose. 'working' is a rep under way, or a hold that is unbroken: a hold has no
+ * 'ready'.
+ */
+export type Activity = 'outOfPosition' | 'ready' | 'working';
 
 export interface Reading {
+  activity: Activity;
   reps: number;
   /** Whole seconds of plank, over all holds. */
   heldSeconds: number;

@@ -29,6 +29,14 @@ export interface Keypoint extends Point {
   world?: Point3D;
 }
 
+export interface Tilt {
+  /** Degrees by which the phone leans, back or forward, and by which it is rolled off level. */
+  lean: number;
+  roll: number;
+  /** True while it is being moved. */
+  handled: boolean;
+}
+
 export interface PoseFrame {
   /** Empty when the picture holds no body. */
   keypoints: Keypoint[];
@@ -36,21 +44,33 @@ export interface PoseFrame {
   ts: number;
   /** The picture's size, in the keypoints' units. */
   size?: Size;
+  /** Degrees by which the source may read a straight elbow or hip as bent. Absent when exact. */
+  angleError?: number;
   /** The picture's mean brightness, 0 to 1. */
   brightness?: number;
   /** True when the preview shows this picture flipped left to right. */
   previewFlipped?: boolean;
   /** Clockwise degrees that the screen then turns it, when it has not turned with the phone. */
   previewTurn?: number;
+  /** How the phone stands, where it can tell. */
+  tilt?: Tilt;
 }
 
 export type SourceFault = 'permission' | 'camera' | 'interrupted' | 'model';
+
+/** What the session thinks of the person whom the source follows. */
+export interface Attention {
+  /** False asks the source to look for someone else. */
+  wanted: boolean;
+}
 
 export interface PoseSourceProps {
   /** False stops the camera. */
   active: boolean;
   /** What a scripted source should perform. Cameras ignore it. */
   exercise: Exercise;
+  /** Asked as frames come. */
+  attention: () => Attention;
   /** Called for every picture examined, with or without a body: at least 4 times a second. */
   onFrame: (frame: PoseFrame) => void;
   /** The next frame ends the fault. Mounting the source again restarts it. */

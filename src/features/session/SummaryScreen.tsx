@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ledger } from '@/features/balance/ledger';
 import { earnedTenths } from '@/features/balance/lib/earning';
-import { EXERCISE_NAMES } from '@/shared/exercises';
+import { EXERCISE_NAMES, isHeld } from '@/shared/exercises';
 import { formatRate, formatTenths } from '@/shared/format';
 import { goHome } from '@/shared/navigation';
 import { Button } from '@/shared/ui/Button';
@@ -76,7 +76,7 @@ export function SummaryScreen() {
         <Card style={styles.figure}>
           <Figure label="Reps" value={String(reps)} />
         </Card>
-        {exercise === 'plank' && (
+        {isHeld(exercise) && (
           <Card style={styles.figure}>
             <Figure label="Held" value={String(heldSeconds)} unit="s" />
           </Card>

@@ -16,7 +16,10 @@ import { cueBetween } from './lib/cues';
 
 const TICK_MS = 100;
 
-export interface LiveSession extends Pick<PoseSourceProps, 'exercise' | 'onFrame' | 'onFault'> {
+export interface LiveSession extends Pick<
+  PoseSourceProps,
+  'exercise' | 'attention' | 'onFrame' | 'onFault'
+> {
   /** The rate as it stood when the session began. */
   rateTenths: number;
   /** Changes with every frame: select from it only what is shown. */
@@ -72,6 +75,7 @@ export function startSession(exercise: Exercise): LiveSession {
     exercise,
     rateTenths,
     scene,
+    attention: () => scene.getState().attention,
     onFrame: (frame) => step((now) => coach.see(frame, now)),
     onFault: (fault) => step((now) => coach.fault(fault, now)),
     finish() {

@@ -1,9 +1,10 @@
-import type { Reading } from '@/features/counting/types';
 import type { PoseFrame } from '@/features/pose/types';
+
+import type { UserReading } from './lib/user';
 
 export type SessionState = 'placing' | 'countdown' | 'active' | 'lostSight' | 'paused' | 'finished';
 
-export interface SessionView extends Reading {
+export interface SessionView extends UserReading {
   state: SessionState;
   /** Whole seconds left, 5 down to 1, during the countdown. */
   countdown: number;
@@ -11,8 +12,7 @@ export interface SessionView extends Reading {
 
 /** Every `now` is milliseconds on one clock that never runs backward. */
 export interface SessionMachine {
-  /** True when the frame showed the user, with the joints that the exercise needs. */
-  see(frame: PoseFrame, now: number): boolean;
+  see(frame: PoseFrame, now: number): void;
   /** Lets time pass: sight is lost on the clock, because a source can go silent. */
   tick(now: number): void;
   pause(): void;

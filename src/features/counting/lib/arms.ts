@@ -1,7 +1,9 @@
+import { SIDES } from '@/features/pose/lib/keypointNames';
 import type { Point, Side } from '@/features/pose/types';
+import { mostOfKnown } from '@/shared/math';
 
-import { type Body, hasJoints, SIDES } from './body';
-import { angleAt, angleIn3D, distance, mostOfKnown } from './geometry';
+import { type Body, hasJoints } from '../body/body';
+import { angleAt, angleIn3D, distance } from '../body/geometry';
 
 export const ARM_JOINTS = ['shoulder', 'elbow', 'wrist'] as const;
 

@@ -1,3 +1,4 @@
+import { LOST_AFTER_MS } from '@/features/pose/limits';
 import { PLANK_SECONDS_PER_REP } from '@/shared/exercises';
 
 import type { Reading } from '../types';
@@ -5,8 +6,6 @@ import type { Reading } from '../types';
 const REP_MS = PLANK_SECONDS_PER_REP * 1000;
 /** A wobble or a dropout this short does not break a hold, and is paid. */
 const MAX_PAID_GAP_MS = 500;
-/** Out of sight for up to this long, the hold survives but the gap earns nothing. */
-const MAX_UNSEEN_MS = 1500;
 /** Of any gap, up to this much is only the wait for the next frame. */
 const SLOWEST_BEAT_MS = 270;
 
@@ -32,7 +31,7 @@ export function createHold(): Hold {
 
   return {
     update(ts, inPosition) {
-      if (lastHeldAt !== null && ts - lastHeldAt > MAX_UNSEEN_MS) interrupt();
+      if (lastHeldAt !== null && ts - lastHeldAt > LOST_AFTER_MS) interrupt();
       if (!inPosition) {
         outOfPositionSince ??= ts;
         if (ts - outOfPositionSince > MAX_PAID_GAP_MS) interrupt();
@@ -51,6 +50,11 @@ export function createHold(): Hold {
       outOfPositionSince = null;
     },
     interrupt,
-    read: () => ({ reps, heldSeconds: Math.floor(totalMs / 1000), progress: blockMs / REP_MS }),
+    read: () => ({
+      reps,
+      heldSeconds: Math.floor(totalMs / 1000),
+      progress: blockMs / REP_MS,
+      activity: lastHeldAt === null ? 'outOfPosition' : 'working',
+    }),
   };
 }

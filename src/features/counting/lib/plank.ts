@@ -1,5 +1,6 @@
+import { ease } from '@/shared/math';
+
 import type { Counter, ExerciseRules } from '../types';
-import { ease } from './geometry';
 import { createHintSlot } from './hints';
 import { createHold } from './hold';
 import { measurePlank, PLANK_JOINTS, type PlankForm } from './plankForm';

@@ -1,5 +1,7 @@
-import { type Body, shoulderWidth, sidesWith } from './body';
-import { angleAt, angleIn3D, centre, distance, elevation, mean, mostOfKnown } from './geometry';
+import { mean, mostOfKnown } from '@/shared/math';
+
+import { type Body, shoulderWidth, sidesWith } from '../body/body';
+import { angleAt, angleIn3D, centre, distance, elevation } from '../body/geometry';
 import { slopeFrom } from './slope';
 
 export const PLANK_JOINTS = ['shoulder', 'hip', 'knee'] as const;

@@ -1,5 +1,7 @@
-import { alongBone, type Body, type Measure } from './body';
-import { elevation, mean, mostOfKnown } from './geometry';
+import { mean, mostOfKnown } from '@/shared/math';
+
+import { alongBone, type Body, type Measure } from '../body/body';
+import { elevation } from '../body/geometry';
 import { slopeFrom } from './slope';
 import type { Stance } from './stance';
 

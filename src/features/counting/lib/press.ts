@@ -1,5 +1,5 @@
 import type { Arm } from './arms';
-import { distance, elevation } from './geometry';
+import { distance, elevation } from '../body/geometry';
 
 // In arm lengths.
 /** How far the shoulders close on the hands and part from them again. */

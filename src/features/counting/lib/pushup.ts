@@ -1,9 +1,9 @@
 import type { Side } from '@/features/pose/types';
+import { clamp } from '@/shared/math';
 
 import type { ExerciseRules } from '../types';
 import { type Arm, ARM_JOINTS, measureArms } from './arms';
-import { type Body, shoulderWidth } from './body';
-import { clamp } from './geometry';
+import { type Body, shoulderWidth } from '../body/body';
 import { bearsWeight, heightOf, pressedBody, reachOf } from './press';
 import { createRepCounter, type Judge, type Verdict } from './repeating';
 import { slopeFrom } from './slope';

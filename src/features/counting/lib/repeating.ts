@@ -1,5 +1,5 @@
 import type { Counter } from '../types';
-import type { Body } from './body';
+import type { Body } from '../body/body';
 import { createHintSlot } from './hints';
 
 export interface Verdict {
@@ -34,6 +34,12 @@ export function createRepCounter(createJudge: () => Judge): Counter {
       progress = 0;
       hints.clear();
     },
-    read: () => ({ reps, heldSeconds: 0, progress, hint: hints.at(ts) }),
+    read: () => ({
+      reps,
+      heldSeconds: 0,
+      progress,
+      hint: hints.at(ts),
+      activity: progress > 0.1 ? 'working' : 'ready',
+    }),
   };
 }

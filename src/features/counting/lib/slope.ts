@@ -1,7 +1,8 @@
 import type { Point3D } from '@/features/pose/types';
+import { mean } from '@/shared/math';
 
-import { type Body, shoulderWidth, sidesWith } from './body';
-import { centre, distance, elevation, mean } from './geometry';
+import { type Body, shoulderWidth, sidesWith } from '../body/body';
+import { centre, distance, elevation } from '../body/geometry';
 
 /** The least that the shoulders are from each joint on a straight body, in shoulder widths. */
 const SHORTEST_REACH = { hip: 1.1, knee: 2, ankle: 2.8 };

@@ -1,5 +1,6 @@
+import { clamp } from '@/shared/math';
+
 import type { ExerciseRules } from '../types';
-import { clamp } from './geometry';
 import { createLandings } from './landing';
 import { isBowing, isOnFeet } from './posture';
 import { createRepCounter, type Judge, type Verdict } from './repeating';

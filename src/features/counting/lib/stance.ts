@@ -1,5 +1,7 @@
-import { alongBone, type Body, type Measure, shoulderWidth, sidesWith } from './body';
-import { angleIn3D, centre, distance, mean, meanOfKnown, mostOfKnown } from './geometry';
+import { mean, meanOfKnown, mostOfKnown } from '@/shared/math';
+
+import { alongBone, type Body, type Measure, shoulderWidth, sidesWith } from '../body/body';
+import { angleIn3D, centre, distance } from '../body/geometry';
 
 /** How the legs stand in one frame, in picture units. What is not seen is NaN. */
 export interface Stance {

@@ -1,6 +1,7 @@
-import type { Body } from './body';
+import { ease } from '@/shared/math';
+
+import type { Body } from '../body/body';
 import { createClimbMeter } from './climb';
-import { ease } from './geometry';
 import { couldBeStanding, hasLockedKnees } from './posture';
 import { createSpell } from './spell';
 import { type Descent, descentFrom, measureStance, type Stance } from './stance';

@@ -1,8 +1,7 @@
 import type { KeypointName } from '../types';
+import { SIDES } from './keypointNames';
 
 type Bone = [KeypointName, KeypointName];
-
-const SIDES = ['left', 'right'] as const;
 
 export const TRUNK_BONES: Bone[] = [
   ['left_shoulder', 'right_shoulder'],

@@ -1,4 +1,6 @@
-import type { KeypointName } from '../types';
+import type { KeypointName, Side } from '../types';
+
+export const SIDES: Side[] = ['left', 'right'];
 
 export const KEYPOINT_NAMES: KeypointName[] = [
   'nose',

@@ -1,3 +1,4 @@
+import { LOST_AFTER_MS } from '../limits';
 import type { Landmark } from './landmarks';
 import { createMovement, isStill, type Movement, noteMovement } from './movement';
 
@@ -7,8 +8,6 @@ const MIN_MOVING_FPS = 7.5;
 const STILL_FPS = 4.1;
 /** Enough that one of them falls close to the top and one close to the bottom. */
 const FRAMES_PER_STROKE = 6.5;
-/** A body that has just vanished is sought at full pace until the banner would show. */
-const SEEK_MS = 1500;
 const FORGET_TEMPO_MS = 500;
 
 // Frames arrive on the camera's own beat, so one that is a little early is still taken.
@@ -36,7 +35,8 @@ export function isFrameDue(pacer: Pacer, ts: number): boolean {
 
 function wantedFps({ seenAt, movement }: Pacer, ts: number): number {
   'worklet';
-  if (seenAt < ts) return ts - seenAt <= SEEK_MS ? Infinity : STILL_FPS;
+  // A body that has just vanished is sought at full pace until the banner would show.
+  if (seenAt < ts) return ts - seenAt <= LOST_AFTER_MS ? Infinity : STILL_FPS;
   if (isStill(movement, ts)) return STILL_FPS;
   if (movement.strokeMs === 0) return UNTIMED_FPS;
   return Math.max(MIN_MOVING_FPS, (FRAMES_PER_STROKE * 1000) / movement.strokeMs);

@@ -1,3 +1,4 @@
+import { MODEL_ANGLE_ERROR } from '../modelError';
 import type { Keypoint, PoseFrame } from '../types';
 import { jointConfidence } from './confidence';
 import { KEYPOINT_NAMES } from './keypointNames';
@@ -39,5 +40,6 @@ export function unpackPose(packed: PackedPose): PoseFrame {
     ts: packed[0],
     size: { width: packed[1], height: packed[2] },
     brightness: packed[3],
+    angleError: MODEL_ANGLE_ERROR,
   };
 }

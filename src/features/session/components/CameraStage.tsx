@@ -44,6 +44,7 @@ export function CameraStage({ session, Source }: Props) {
         key={restarts}
         active={active}
         exercise={session.exercise}
+        attention={session.attention}
         onFrame={onFrame}
         onFault={session.onFault}
       />

@@ -1,7 +1,8 @@
+import { clamp } from '@/shared/math';
+
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clamp } from '@/features/counting/lib/geometry';
 import { space } from '@/theme/spacing';
 
 /** The sizes in the Session screen's components are for a window of this size. */

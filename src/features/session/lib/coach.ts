@@ -27,9 +27,13 @@ interface Coach {
 }
 
 /** Joins the state machine, the guidance and the camera's health. It has no clock of its own. */
-export function createCoach(exercise: Exercise, startedAt: number): Coach {
+export function createCoach(
+  exercise: Exercise,
+  startedAt: number,
+  firstState: 'placing' | 'active' = 'placing'
+): Coach {
   const { joints } = EXERCISE_RULES[exercise];
-  const machine = createSession(exercise);
+  const machine = createSession(exercise, firstState);
   const watch = createCameraWatch(startedAt);
   let guide = createGuide(joints);
   let previous: Scene | null = null;

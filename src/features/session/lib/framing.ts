@@ -1,5 +1,7 @@
-import { isSeen, MIN_CONFIDENCE, SIDES } from '@/features/counting/lib/body';
-import { distance } from '@/features/counting/lib/geometry';
+import { isSeen } from '@/features/counting/body/body';
+import { distance } from '@/features/counting/body/geometry';
+import { SIDES } from '@/features/pose/lib/keypointNames';
+import { MIN_CONFIDENCE } from '@/features/pose/limits';
 import type { Keypoint, LimbJoint, PoseFrame, Side, Size } from '@/features/pose/types';
 
 /** What would bring the user well into the picture. Left and right are as the preview shows them. */

@@ -1,10 +1,8 @@
-import { EXERCISE_RULES } from '@/features/counting/exercises';
-import { type Body, readBody, sidesWith } from '@/features/counting/lib/body';
-import { isSamePerson } from '@/features/counting/lib/identity';
 import type { Exercise } from '@/shared/exercises';
 
 import type { SessionMachine, SessionState } from '../types';
 import { createSight, STEADY_AFTER_MS } from './sight';
+import { createUser } from './user';
 
 export const COUNTDOWN_MS = 5000;
 export const GIVE_UP_AFTER_MS = 3 * 60 * 1000;
@@ -15,19 +13,17 @@ export function createSession(
   exercise: Exercise,
   firstState: 'placing' | 'active' = 'placing'
 ): SessionMachine {
-  const { joints, createCounter } = EXERCISE_RULES[exercise];
-  const counter = createCounter();
+  const user = createUser(exercise);
   let state: SessionState = firstState;
   let sight = createSight(0);
   let clock = 0;
   let enteredAt: number | null = null;
   let lastFrameTs = -Infinity;
-  let user: Body | null = null;
 
   function enter(next: SessionState): void {
     state = next;
     enteredAt = clock;
-    counter.interrupt();
+    user.interrupt();
   }
 
   function tick(now: number): void {
@@ -40,33 +36,20 @@ export function createSession(
     if (waiting && clock - enteredAt >= GIVE_UP_AFTER_MS) enter('finished');
   }
 
-  function showsUser(body: Body): boolean {
-    if (sidesWith(body, joints).length === 0) return false;
-    if (!user || isSamePerson(user, body)) return true;
-    // Outside counting, whoever is there is the user, once they have stayed there.
-    if (state !== 'active') user = body;
-    return false;
-  }
-
   return {
     tick,
     see(frame, now) {
       tick(now);
-      if (state === 'paused' || state === 'finished' || !Number.isFinite(frame.ts)) return false;
+      if (state === 'paused' || state === 'finished' || !Number.isFinite(frame.ts)) return;
       // A restarted camera may begin its clock again, and by then counting has stopped.
       const stale = state === 'active' ? frame.ts <= lastFrameTs : frame.ts === lastFrameTs;
-      if (stale) return false;
+      if (stale) return;
       lastFrameTs = frame.ts;
 
-      const body = readBody(frame);
-      const seen = showsUser(body);
-      sight.note(seen, clock);
-      if (seen) user = body;
+      sight.note(user.see(frame, state === 'active'), clock);
       if (state === 'placing' && sight.steadyForMs() >= PLACED_AFTER_MS) enter('countdown');
       if (state === 'lostSight' && sight.steadyForMs() >= STEADY_AFTER_MS) enter('active');
-      if (state === 'active' && seen) counter.update(body);
       tick(now);
-      return seen;
     },
     pause() {
       if (state !== 'finished') enter('paused');
@@ -75,12 +58,12 @@ export function createSession(
       if (state !== 'paused') return;
       tick(now);
       sight = createSight(clock);
-      user = null;
+      user.forget();
       enter('countdown');
     },
     finish: () => enter('finished'),
     view: () => ({
-      ...counter.read(),
+      ...user.read(),
       state,
       countdown:
         state === 'countdown'

@@ -1,4 +1,5 @@
-export const LOST_AFTER_MS = 1500;
+import { LOST_AFTER_MS } from '@/features/pose/limits';
+
 export const STEADY_AFTER_MS = 300;
 
 /** Two good frames further apart than this say nothing about the time between them. */

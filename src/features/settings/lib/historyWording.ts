@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import { TENTHS_PER_MINUTE } from '@/features/balance/lib/spending';
 import type { ActiveUnlock, HistoryEntry } from '@/features/balance/types';
-import { EXERCISE_NAMES } from '@/shared/exercises';
+import { EXERCISE_NAMES, isHeld } from '@/shared/exercises';
 import { formatCount, formatTenths } from '@/shared/format';
 
 export interface EntryWording {
@@ -33,8 +33,7 @@ export function describeEntry(entry: HistoryEntry): EntryWording {
   if (entry.kind === 'unlock') {
     return describeUnlock(entry.startedAt, entry.minutesSpent, entry.refundedMinutes);
   }
-  const done =
-    entry.exercise === 'plank' ? `${entry.heldSeconds} s` : formatCount(entry.reps, 'rep');
+  const done = isHeld(entry.exercise) ? `${entry.heldSeconds} s` : formatCount(entry.reps, 'rep');
   return {
     title: `${EXERCISE_NAMES[entry.exercise]}, ${done}`,
     time: moment(entry.startedAt).format('lll'),

@@ -1,10 +1,8 @@
+import { SIDES } from '@/features/pose/lib/keypointNames';
+import { MIN_CONFIDENCE } from '@/features/pose/limits';
 import type { Keypoint, LimbJoint, PoseFrame, Side, Size } from '@/features/pose/types';
 
 import { distance } from './geometry';
-
-export const MIN_CONFIDENCE = 0.5;
-
-export const SIDES: Side[] = ['left', 'right'];
 
 /** The joints seen on one side of a body. */
 export type Limbs = Partial<Record<LimbJoint, Keypoint>>;

@@ -1,7 +1,8 @@
 import type { LimbJoint } from '@/features/pose/types';
+import { mean, median } from '@/shared/math';
 
 import { alongBone, type Body, shoulderWidth, sidesWith } from './body';
-import { centre, distance, mean, median } from './geometry';
+import { centre, distance } from './geometry';
 
 const BONES: [LimbJoint, LimbJoint][] = [
   ['shoulder', 'hip'],
