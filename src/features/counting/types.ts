@@ -30,5 +30,7 @@ export interface Counter {
 export interface ExerciseRules {
   /** The joints, on either side of the body, that must be in view. */
   joints: LimbJoint[];
+  /** Those, and any more that a rep needs to be paid. Asked for before counting starts. */
+  placementJoints: LimbJoint[];
   createCounter(): Counter;
 }

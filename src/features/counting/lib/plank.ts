@@ -76,4 +76,8 @@ function createCounter(): Counter {
   };
 }
 
-export const plank: ExerciseRules = { joints: [...PLANK_JOINTS], createCounter };
+export const plank: ExerciseRules = {
+  joints: [...PLANK_JOINTS],
+  placementJoints: ['shoulder', 'elbow', 'hip', 'knee'],
+  createCounter,
+};

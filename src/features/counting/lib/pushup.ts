@@ -170,5 +170,6 @@ function createJudge(): Judge {
 
 export const pushup: ExerciseRules = {
   joints: [...ARM_JOINTS],
+  placementJoints: [...ARM_JOINTS],
   createCounter: () => createRepCounter(createJudge),
 };

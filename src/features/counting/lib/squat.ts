@@ -126,5 +126,6 @@ function createJudge(): Judge {
 
 export const squat: ExerciseRules = {
   joints: ['hip', 'knee'],
+  placementJoints: ['hip', 'knee'],
   createCounter: () => createRepCounter(createJudge),
 };

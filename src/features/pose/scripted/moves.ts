@@ -8,7 +8,7 @@ import {
   STANDING,
 } from './postures';
 import { mixPostures, type Posture } from './skeleton';
-import type { Move, Reception, Script } from './types';
+import type { Move, Visibility, Script } from './types';
 import { ease, mix } from './vectors';
 
 const STRAIGHTEN_MS = 400;
@@ -113,11 +113,11 @@ export function getUp(ms = 2000): Move[] {
   return [moveInto(CROUCHING, ms / 2), moveInto(STANDING, ms / 2)];
 }
 
-/** The same moves, seen differently from the rest of the scene. */
-export function seenAs(reception: Partial<Reception>, script: Script): Move[] {
+/** The same moves, seen differently from the rest of the script. */
+export function seenAs(visibility: Partial<Visibility>, script: Script): Move[] {
   return movesOf(script).map((move) => ({
     ...move,
-    reception: { ...reception, ...move.reception },
+    visibility: { ...visibility, ...move.visibility },
   }));
 }
 

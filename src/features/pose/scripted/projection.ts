@@ -1,6 +1,6 @@
 import { PICTURE_LONG_SIDE } from '../lib/picture';
 import type { Point, Point3D, Size } from '../types';
-import type { Camera, Scene } from './types';
+import type { Camera, Filming } from './types';
 import { minus, point, radians, turned } from './vectors';
 
 /** Across the long side, as on a phone's front camera. */
@@ -8,7 +8,7 @@ const FIELD_OF_VIEW = 68;
 
 export const FOCAL_LENGTH = PICTURE_LONG_SIDE / 2 / Math.tan(radians(FIELD_OF_VIEW / 2));
 
-export function pictureSize(orientation: Scene['orientation']): Size {
+export function pictureSize(orientation: Filming['orientation']): Size {
   const [long, short] = [PICTURE_LONG_SIDE, PICTURE_LONG_SIDE * 0.75];
   return orientation === 'portrait'
     ? { width: short, height: long }

@@ -21,7 +21,7 @@ export interface Stage {
 }
 
 /** How well the body is seen. */
-export interface Reception {
+export interface Visibility {
   /** 'absent' gives frames with no body, and 'silent' gives no frames. */
   signal: 'body' | 'absent' | 'silent';
   /** The standard deviation of each coordinate, in pixels of the 384-pixel picture. */
@@ -36,7 +36,7 @@ export interface Reception {
   brightness: number;
 }
 
-export interface Scene extends Camera, Reception {
+export interface Filming extends Camera, Visibility {
   yaw: number;
   orientation: 'portrait' | 'landscape';
   fps: number;
@@ -52,7 +52,7 @@ export interface Move {
   ms: number;
   /** What has changed since `start`, when this share of the move has passed. */
   at(share: number, start: Stage): Partial<Stage>;
-  reception?: Partial<Reception>;
+  visibility?: Partial<Visibility>;
 }
 
 export type Script = Move | Script[];

@@ -11,7 +11,7 @@ import {
   squat,
   stand,
 } from '../../scripted/moves';
-import type { Scene, Script } from '../../scripted/types';
+import type { Filming, Script } from '../../scripted/types';
 import { walkBack, walkOut, walkTo } from '../../scripted/walking';
 
 export interface Demo {
@@ -19,7 +19,7 @@ export interface Demo {
   opening: Script;
   /** Played over and over. It begins and ends as the opening ends. */
   round: Script;
-  scene: Partial<Scene>;
+  scene: Partial<Filming>;
 }
 
 const UNTIL_COUNTING_MS = 6500;
@@ -29,7 +29,7 @@ const ON_THE_FLOOR = { yaw: 80, height: 0.7, pitch: 0, distance: 2.2 };
 const pushups = pushup({ reps: 5, flare: 25 });
 const planking = plank(32_000);
 
-const SETS: Record<Exercise, { set: Script; scene: Partial<Scene> }> = {
+const SETS: Record<Exercise, { set: Script; scene: Partial<Filming> }> = {
   squat: { set: squat({ reps: 5 }), scene: { yaw: 40, distance: 2.2, height: 0.9 } },
   pushup: { set: [getDown(pushups), hold(600), pushups, hold(600), getUp()], scene: ON_THE_FLOOR },
   plank: { set: [getDown(planking), planking, getUp()], scene: ON_THE_FLOOR },

@@ -1,5 +1,5 @@
 import type { KeypointName, LimbJoint } from '../types';
-import type { Scene } from './types';
+import type { Filming } from './types';
 
 const CLEAR_CONFIDENCE = 0.95;
 
@@ -20,7 +20,7 @@ export function jitter(...keys: number[]): number {
 }
 
 /** One burst falls in each cycle, in its first half, so that two never join into a longer one. */
-export function isDroppedOut({ dropouts, seed }: Scene, ms: number): boolean {
+export function isDroppedOut({ dropouts, seed }: Filming, ms: number): boolean {
   if (!dropouts || dropouts.share === 0) return false;
   const cycleMs = dropouts.burstMs / dropouts.share;
   const startMs = (chance(seed, Math.floor(ms / cycleMs)) * (cycleMs - dropouts.burstMs)) / 2;
@@ -28,7 +28,7 @@ export function isDroppedOut({ dropouts, seed }: Scene, ms: number): boolean {
   return sinceStartMs >= 0 && sinceStartMs < dropouts.burstMs;
 }
 
-export function confidenceIn({ confidence }: Scene, name: KeypointName, ms: number): number {
+export function confidenceIn({ confidence }: Filming, name: KeypointName, ms: number): number {
   if (typeof confidence === 'number') return confidence;
   if (typeof confidence === 'function') return confidence(name, ms);
   return confidence[name] ?? confidence[name.split('_')[1] as LimbJoint] ?? CLEAR_CONFIDENCE;
