@@ -61,14 +61,7 @@ export function createCoach(
         cameraIsOff && previous ? { ...previous.camera, live: false } : watch.read(now);
       const guidance = guide.read(now);
 
-      // In poor light sight comes and goes. The banner stays up through that, until a rep counts.
-      const stillShaky =
-        view.state === 'active' &&
-        previous?.status.kind === 'lost' &&
-        previous.reps === view.reps &&
-        guidance.shaky;
-      const state = stillShaky ? 'lostSight' : view.state;
-      const status = chooseStatus({ view: { state, hint }, camera, guidance, joints });
+      const status = chooseStatus({ view: { ...view, hint }, camera, guidance, joints });
       previous = { ...view, status, camera, missing: guidance.missing };
       return previous;
     },

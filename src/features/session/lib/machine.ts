@@ -1,12 +1,19 @@
+import { EXERCISE_RULES } from '@/features/counting/exercises';
+import type { PoseFrame } from '@/features/pose/types';
 import type { Exercise } from '@/shared/exercises';
 
 import type { SessionMachine, SessionState } from '../types';
+import { readFraming } from './framing';
 import { createSight, STEADY_AFTER_MS } from './sight';
 import { createUser } from './user';
 
 export const COUNTDOWN_MS = 5000;
 export const GIVE_UP_AFTER_MS = 3 * 60 * 1000;
 const PLACED_AFTER_MS = 600;
+/** Sight that is lost again this soon, with nothing counted, is coming and going. */
+const RELAPSE_WITHIN_MS = 10_000;
+/** It must then be clear, or last this long, so that the banner does not flash in poor light. */
+const TRUSTED_AGAIN_AFTER_MS = 2500;
 
 /** A recording has no countdown, so the video tool starts its sessions as 'active', at time 0. */
 export function createSession(
@@ -19,8 +26,19 @@ export function createSession(
   let clock = 0;
   let enteredAt: number | null = null;
   let lastFrameTs = -Infinity;
+  let found: { at: number; reps: number } | null = null;
+  let relapsed = false;
+
+  function isFoundAgain(frame: PoseFrame): boolean {
+    const doubted =
+      relapsed && readFraming(frame, EXERCISE_RULES[exercise].joints)?.clarity !== 'clear';
+    return sight.steadyForMs() >= (doubted ? TRUSTED_AGAIN_AFTER_MS : STEADY_AFTER_MS);
+  }
 
   function enter(next: SessionState): void {
+    const { reps } = user.read();
+    if (state === 'lostSight') found = { at: clock, reps };
+    relapsed = found?.reps === reps && clock - found.at < RELAPSE_WITHIN_MS;
     state = next;
     enteredAt = clock;
     user.interrupt();
@@ -48,7 +66,7 @@ export function createSession(
 
       sight.note(user.see(frame, state === 'active'), clock);
       if (state === 'placing' && sight.steadyForMs() >= PLACED_AFTER_MS) enter('countdown');
-      if (state === 'lostSight' && sight.steadyForMs() >= STEADY_AFTER_MS) enter('active');
+      if (state === 'lostSight' && isFoundAgain(frame)) enter('active');
       tick(now);
     },
     pause() {

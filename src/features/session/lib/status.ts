@@ -57,6 +57,20 @@ export function chooseStatus({ view, camera, guidance, joints }: Situation): Sta
   return guided('counting', 'Counting', warningLine(guidance));
 }
 
+/** A piece of advice on the screen, as the video tool lists it. */
+export interface Notice {
+  words: string;
+  /** A hint corrects form or pace, a warning is about the picture or the phone. */
+  kind: 'hint' | 'warning' | 'lost';
+}
+
+/** Null for plain progress, such as "Counting" or a hold's seconds. */
+export function noticeOf({ kind, title, line }: Status): Notice | null {
+  if (kind === 'hint') return { words: title, kind };
+  if (kind === 'lost') return { words: line ?? title, kind };
+  return kind === 'counting' && line ? { words: line, kind: 'warning' } : null;
+}
+
 export function isCounting(kind: StatusKind): boolean {
   return kind === 'counting' || kind === 'hint';
 }
