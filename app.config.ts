@@ -75,8 +75,15 @@ const config: ExpoConfig = {
     ],
     // scripts/install-extensions.mjs does the copying, and leaves our target configs alone.
     ['react-native-device-activity', { appGroup, copyToTargetFolder: false }],
-    // Frame processors need Android 8's hardware buffers.
-    ['./src/plugins/withAndroidMinSdk', 26],
+    [
+      'expo-build-properties',
+      {
+        // Built with the iOS 27 SDK, an app without the scene life cycle stops at launch.
+        ios: { enableSceneSupport: true },
+        // Frame processors need Android 8's hardware buffers.
+        android: { minSdkVersion: 26 },
+      },
+    ],
     './src/plugins/withPlainAndroidLaunch',
   ],
 };
