@@ -1,6 +1,7 @@
 // Stands in for iOS and the native halves of react-native-device-activity and modules/clock. The
 // library's real JavaScript runs on top. Selections are lists such as ['app:a', 'category:b'].
 import { callbacksBetween, checkSchedule, intervalAt, isSilent } from './fakeSchedule';
+import { create } from './forgetfulZustand';
 
 const CALLBACK_DELAY_MS = 3000;
 const MAX_MONITORS = 20;
@@ -35,6 +36,8 @@ function toPropertyList(value) {
 
 function createPhone() {
   let defaults, blocked, queued, lastRunAt, bootedAt;
+  // The status that the app first read, which iOS goes on reporting until the app restarts.
+  const appProcess = create(() => ({ status: null }));
 
   const selectionById = (id) => defaults.get('familyActivitySelectionIds')?.[id];
   function resolve({ currentBlocklist, activitySelectionId, activitySelectionToken }) {
@@ -87,9 +90,15 @@ function createPhone() {
     intervalAt(schedule, Date.now(), phone.zone)?.start <= Date.now();
 
   const deviceActivity = {
-    authorizationStatus: () => (Date.now() < phone.statusKnownAt ? 0 : phone.authorization),
+    authorizationStatus() {
+      if (Date.now() < phone.statusKnownAt) return 0;
+      appProcess.setState(({ status }) => ({ status: status ?? phone.authorization }));
+      return appProcess.getState().status;
+    },
     requestAuthorization() {
       if (phone.authorization !== 2) phone.authorization = phone.answer;
+      // At worst, not even a refusal corrects a stale "approved".
+      if (appProcess.getState().status !== 2) appProcess.setState({ status: null });
       return phone.authorization === 2 ? Promise.resolve() : Promise.reject(new Error('canceled'));
     },
     userDefaultsGet: (key) => defaults.get(key) ?? null,
@@ -150,6 +159,7 @@ function createPhone() {
       defaults = new Map();
       blocked = [];
       queued = [];
+      appProcess.setState({ status: null });
       lastRunAt = Date.now();
       bootedAt = Date.now() - 3_600_000;
       Object.assign(phone, {
@@ -181,6 +191,19 @@ function createPhone() {
       return blocked.includes(item) && ofKind(blocked, item.split(':')[0]).length <= MAX_OF_A_KIND;
     },
 
+    /** What the shield says over an app of this name, as its extension would fill it in. */
+    shieldOver(name) {
+      const { title, subtitle, primaryButtonLabel, openAppButtonLabel } =
+        defaults.get('shieldConfiguration');
+      return {
+        title: title.replace('{applicationOrDomainDisplayName}', name),
+        subtitle,
+        primaryButtonLabel,
+        openAppButtonLabel,
+        behavior: defaults.get('shieldActions').primary.behavior,
+      };
+    },
+
     /** Time passes with no JavaScript running: the app is suspended, or the phone is asleep. */
     sleep(ms) {
       jest.setSystemTime(Date.now() + ms);
@@ -201,6 +224,7 @@ function createPhone() {
       bootedAt = Date.now();
     },
 
+    /** Done in Settings, so a running app is not told. */
     revokeAccess(status = 1) {
       phone.authorization = status;
       phone.monitors.clear();

@@ -1,7 +1,10 @@
 import { ledger } from '@/features/balance/ledger';
 import { useEntitlement } from '@/features/subscription/entitlement';
 
+import { useBlockingStatus } from './hooks/useBlockingStatus';
+import { blockingStatus } from './lib/status';
 import { screenTime } from './platform/screenTime';
+import { updateShieldLook } from './platform/shieldLook';
 import { commitPendingPick, voidSelection } from './selection';
 import { settle, withShield } from './settle';
 import { selections, useSystemState } from './store';
@@ -20,6 +23,12 @@ async function loadRecords(): Promise<void> {
     if ((screenTime.scheduledRelockMs() ?? 0) <= Date.now()) screenTime.raiseShield();
     throw error;
   }
+}
+
+/** iOS may report access as approved until a restart, so this can be the only sign that it is gone. */
+function hasShieldFailed(): boolean {
+  const facts = { selection: selections.get().current, hasUnlock: ledger.get().unlock !== null };
+  return blockingStatus({ ...useSystemState.getState(), ...facts }) === 'shieldFailed';
 }
 
 async function refreshAccess(): Promise<ScreenTimeAccess> {
@@ -41,31 +50,51 @@ async function refreshAccess(): Promise<ScreenTimeAccess> {
  */
 export async function reconcileBlocking(): Promise<void> {
   await withShield(async () => {
+    const hadFailed = hasShieldFailed();
     await loadRecords();
     await settle().catch(leaveForNextTime);
+    // Access was given back in Settings. The system takes the old tokens, but they shield nothing.
+    if (hadFailed && screenTime.isShieldUp()) await voidSelection().catch(leaveForNextTime);
   });
   refreshAccess().catch(leaveForNextTime);
   await commitPendingPick().catch(leaveForNextTime);
 }
 
-/** Applies a pick that was waiting behind the paywall as soon as there is a subscription. */
+/**
+ * Keeps the balance on the shield up to date, and applies a pick that was waiting behind the
+ * paywall as soon as there is a subscription.
+ */
 export function watchBlocking(): () => void {
   const commit = () => void commitPendingPick().catch(leaveForNextTime);
   commit();
-  return useEntitlement.subscribe(commit);
+  const stops = [
+    useEntitlement.subscribe(commit),
+    ledger.subscribe((now, before) => {
+      if (now.balanceTenths !== before.balanceTenths) updateShieldLook();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
 }
 
 export async function requestScreenTimeAccess(): Promise<ScreenTimeAccess> {
-  const before = useSystemState.getState().access;
-  await screenTime.requestAccess();
+  const hadNoAccess = useSystemState.getState().access === 'notAsked' || hasShieldFailed();
+  const isRefused = await screenTime.requestAccess().then(
+    () => false,
+    () => true
+  );
   const access = await refreshAccess();
+  if (access !== 'approved') return access;
+  // The status can be stale. The answer to the prompt cannot.
+  if (isRefused) return 'denied';
   // A selection that outlived its permission was picked under an earlier grant.
-  if (before === 'notAsked' && access === 'approved') await voidSelection().catch(leaveForNextTime);
+  if (hadNoAccess) await withShield(() => voidSelection().then(settle)).catch(leaveForNextTime);
   return access;
 }
 
+/** A shield that will not go up counts as denied, whatever the system reports. */
 export function useScreenTimeAccess(): ScreenTimeAccess {
-  return useSystemState((state) => state.access);
+  const access = useSystemState((state) => state.access);
+  return useBlockingStatus() === 'shieldFailed' ? 'denied' : access;
 }
 
 /** Removes the shield, the monitors and the clock setting. Erase the saved data straight after. */

@@ -5,7 +5,13 @@ import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
 import { useAttempt } from '@/shared/useAttempt';
 
-import { requestScreenTimeAccess, useScreenTimeAccess } from '../shield';
+import { useBlockingStatus } from '../hooks/useBlockingStatus';
+import { requestScreenTimeAccess } from '../shield';
+
+const WHY_OFF = {
+  noAccess: 'Earned Time has no Screen Time access, so it can only hold your balance.',
+  shieldFailed: 'Screen Time is not shielding your apps. Its access may have been withdrawn.',
+};
 
 interface Props {
   onGranted?: () => void;
@@ -13,10 +19,10 @@ interface Props {
 
 /** Says why nothing can be blocked, and what to do about it. Nothing while access is in order. */
 export function AccessNotice({ onGranted }: Props) {
-  const access = useScreenTimeAccess();
+  const status = useBlockingStatus();
   const { run, busy } = useAttempt();
 
-  if (access === 'unsupported') {
+  if (status === 'unsupported') {
     return (
       <Notice
         icon="information-outline"
@@ -25,7 +31,7 @@ export function AccessNotice({ onGranted }: Props) {
       />
     );
   }
-  if (access !== 'denied' && access !== 'notAsked') return null;
+  if (status !== 'noAccess' && status !== 'shieldFailed') return null;
 
   async function ask() {
     if ((await requestScreenTimeAccess()) === 'approved') onGranted?.();
@@ -36,7 +42,7 @@ export function AccessNotice({ onGranted }: Props) {
       tone="fault"
       icon="shield-off"
       title="Blocking is off"
-      message="Earned Time has no Screen Time access, so it can only hold your balance. Allowing it also keeps this phone's date and time automatic."
+      message={`${WHY_OFF[status]} Allowing it also keeps this phone's date and time automatic.`}
     >
       <Button label="Allow Screen Time" kind="secondary" busy={busy} onPress={() => run(ask)} />
       <Button label="Open Settings" kind="plain" onPress={() => attempt(openSettings())} />

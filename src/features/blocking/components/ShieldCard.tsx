@@ -20,6 +20,7 @@ export function ShieldCard() {
   switch (status) {
     case 'unsupported':
     case 'noAccess':
+    case 'shieldFailed':
       return <AccessNotice onGranted={openAppPicker} />;
     case 'unlocked':
       return unlock && <UnlockCard unlock={unlock} />;
@@ -40,7 +41,6 @@ export function ShieldCard() {
         </Notice>
       );
     case 'selectionVoided':
-    case 'shieldFailed':
       return (
         <Notice
           tone="fault"

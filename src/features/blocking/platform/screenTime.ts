@@ -3,7 +3,7 @@ import * as DeviceActivity from 'react-native-device-activity';
 
 import type { ScreenTime, ShieldNote } from '../types';
 import { cancelRelock, scheduledRelockMs, scheduleRelock, SELECTION_ID } from './monitors';
-import { SHIELD_ACTIONS, SHIELD_LOOK } from './shieldLook';
+import { updateShieldLook } from './shieldLook';
 
 const NOTE_KEY = 'earnedTimeNote';
 const SELECTIONS_KEY = 'familyActivitySelectionIds';
@@ -21,8 +21,7 @@ export const screenTime: ScreenTime = {
     return ACCESS_BY_STATUS[await DeviceActivity.pollAuthorizationStatus()];
   },
 
-  // iOS reports a refusal as an error. The status says what the answer was.
-  requestAccess: () => DeviceActivity.requestAuthorization('individual').catch(() => undefined),
+  requestAccess: () => DeviceActivity.requestAuthorization('individual'),
 
   hasMoreThan(tokens, otherTokens) {
     const extra = DeviceActivity.difference(
@@ -38,11 +37,11 @@ export const screenTime: ScreenTime = {
     if (tokens === null) {
       DeviceActivity.userDefaultsRemove(SELECTIONS_KEY);
     } else {
-      DeviceActivity.updateShield(SHIELD_LOOK, SHIELD_ACTIONS);
       DeviceActivity.setFamilyActivitySelectionId({
         id: SELECTION_ID,
         familyActivitySelection: tokens,
       });
+      updateShieldLook();
     }
     // Schedules follow the wall clock, so setting it back would postpone a relock.
     nativeClock.requireAutomaticTime(tokens !== null);
