@@ -29,6 +29,11 @@ const config: ExpoConfig = {
     appleTeamId,
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Reading gravity shows no prompt, but Apple asks apps that use Core Motion for a reason.
+      NSMotionUsageDescription:
+        'Earned Time checks that your phone is standing straight and still.',
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: ['ProductInteraction', 'DeviceID'].map(anonymousStatistic),
