@@ -153,7 +153,8 @@ function createPhone() {
 
   const phone = {
     deviceActivity: asNativeModule(deviceActivity),
-    clock: asNativeModule(clock),
+    // The hour format is read while rendering, where a test never kills the app.
+    clock: { ...asNativeModule(clock), uses24HourClock: () => phone.uses24HourClock },
 
     wipe() {
       defaults = new Map();
@@ -173,6 +174,7 @@ function createPhone() {
         /** Until this time the status reads 0, as it does just after a launch. */
         statusKnownAt: 0,
         clockIsAutomatic: false,
+        uses24HourClock: false,
         ignoresShieldChanges: false,
         zone: localZone,
         /** The props of the system picker, while it is open. */

@@ -37,10 +37,10 @@ export interface ShieldNote {
 /** All that differs between an iPhone, Android and the browser. */
 export interface ScreenTime {
   readAccess(): Promise<ScreenTimeAccess>;
-  /** Shows the system's prompt. Resolves whatever the answer. */
+  /** Shows the system's prompt. May reject on a refusal. */
   requestAccess(): Promise<void>;
-  /** True when the first selection holds something that the second does not. */
-  hasMoreThan(tokens: string, otherTokens: string): boolean;
+  /** What the first selection holds that the second does not. Null when that is nothing. */
+  subtract(tokens: string, otherTokens: string): string | null;
   /** Sets what the next `raiseShield` and any scheduled relock will cover. */
   setSelection(tokens: string | null): void;
   raiseShield(): void;

@@ -27,7 +27,7 @@ export function usePicking(onOverLimit: () => void) {
   }
 
   function review(pick: AppPick) {
-    const change = classifyPick(current, pick, screenTime.hasMoreThan);
+    const change = classifyPick(current, pick, screenTime.subtract);
     if (change === 'adds') save(pick);
     else if (change === 'none') cancel();
     else setStep({ name: change === 'removes' ? 'confirming' : 'refused', pick });

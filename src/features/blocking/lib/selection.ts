@@ -36,10 +36,10 @@ type PickChange = 'none' | 'tooMany' | 'adds' | 'removes';
 export function classifyPick(
   current: AppPick,
   pick: AppPick,
-  hasMoreThan: (tokens: string, otherTokens: string) => boolean
+  subtract: (tokens: string, otherTokens: string) => string | null
 ): PickChange {
   const exceeds = ({ tokens }: AppPick, other: AppPick) =>
-    tokens !== null && (other.tokens === null || hasMoreThan(tokens, other.tokens));
+    tokens !== null && (other.tokens === null || subtract(tokens, other.tokens) !== null);
   if (Math.max(pick.appCount, pick.categoryCount, pick.websiteCount) > MAX_OF_A_KIND) {
     return 'tooMany';
   }

@@ -6,7 +6,7 @@ const nothing = () => undefined;
 export const screenTime: ScreenTime = {
   readAccess: async () => 'unsupported',
   requestAccess: async () => undefined,
-  hasMoreThan: () => false,
+  subtract: () => null,
   setSelection: nothing,
   raiseShield: nothing,
   liftShield: nothing,

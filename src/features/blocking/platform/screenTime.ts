@@ -23,14 +23,15 @@ export const screenTime: ScreenTime = {
 
   requestAccess: () => DeviceActivity.requestAuthorization('individual'),
 
-  hasMoreThan(tokens, otherTokens) {
+  subtract(tokens, otherTokens) {
     const extra = DeviceActivity.difference(
       { activitySelectionToken: tokens },
       { activitySelectionToken: otherTokens }
     );
     // Here the native side spells one count differently from the library's types.
     const { webdomainCount } = extra as unknown as { webdomainCount: number };
-    return Boolean(extra?.applicationCount || extra?.categoryCount || webdomainCount);
+    const isEmpty = !(extra?.applicationCount || extra?.categoryCount || webdomainCount);
+    return isEmpty ? null : (extra?.familyActivitySelection ?? null);
   },
 
   setSelection(tokens) {

@@ -4,14 +4,15 @@ import {
   readPhone,
   shieldedNames,
   toNames,
+  toTokens,
 } from '../preview/pretendPhone';
 import type { ScreenTime } from '../types';
 
 export const screenTime: ScreenTime = {
   readAccess: async () => 'approved',
   requestAccess: async () => undefined,
-  hasMoreThan: (tokens, otherTokens) =>
-    toNames(tokens).some((name) => !toNames(otherTokens).includes(name)),
+  subtract: (tokens, otherTokens) =>
+    toTokens(toNames(tokens).filter((name) => !toNames(otherTokens).includes(name))),
   setSelection: (tokens) => changePhone({ tokens }),
   raiseShield: () => changePhone({ isRaised: true }),
   liftShield: () => changePhone({ isRaised: false }),
