@@ -13,8 +13,8 @@ export interface VideoFrame {
 
 // ffmpeg would otherwise play text files and still pictures, and follow playlists to other files.
 const VIDEO_FORMATS = 'mov,matroska,gif,avi,mpegts,mpeg,ogg,flv,asf,yuv4mpegpipe';
-const PPM_HEADER = /^P6\n(\d+) (\d+)\n255\n/;
-const MAX_PPM_HEADER_LENGTH = 20;
+const PAM_HEADER = /^P7\nWIDTH (\d+)\nHEIGHT (\d+)\n[^]*?ENDHDR\n/;
+const MAX_PAM_HEADER_LENGTH = 80;
 
 function ffmpegArguments(path: string, fps: number): string[] {
   const side = PICTURE_LONG_SIDE;
@@ -22,23 +22,31 @@ function ffmpegArguments(path: string, fps: number): string[] {
   return [
     ...['-nostdin', '-loglevel', 'error', '-threads', '1', '-format_whitelist', VIDEO_FORMATS],
     ...['-i', `file:${resolve(path)}`, '-map', '0:V:0', '-filter_threads', '1'],
-    ...['-vf', `setpts=PTS-STARTPTS,fps=${fps},${scale}`, '-pix_fmt', 'rgb24', '-threads', '1'],
-    ...['-c:v', 'ppm', '-f', 'image2pipe', '-'],
+    ...['-vf', `setpts=PTS-STARTPTS,fps=${fps},${scale}`, '-pix_fmt', 'rgba', '-threads', '1'],
+    ...['-c:v', 'pam', '-f', 'image2pipe', '-'],
   ];
 }
 
 async function* splitPictures(stream: AsyncIterable<Buffer>): AsyncGenerator<Picture> {
   let unread: Buffer = Buffer.alloc(0);
+  let draft: { picture: Picture; unfilled: Uint8Array } | null = null;
   for await (const chunk of stream) {
-    unread = Buffer.concat([unread, chunk]);
-    for (;;) {
-      const header = PPM_HEADER.exec(unread.toString('latin1', 0, MAX_PPM_HEADER_LENGTH));
-      if (!header) break;
-      const [width, height] = [Number(header[1]), Number(header[2])];
-      const end = header[0].length + width * height * 3;
-      if (unread.length < end) break;
-      yield { pixels: unread.subarray(header[0].length, end), width, height, channels: 3 };
-      unread = unread.subarray(end);
+    unread = unread.length > 0 ? Buffer.concat([unread, chunk]) : chunk;
+    while (unread.length > 0) {
+      if (!draft) {
+        const header = PAM_HEADER.exec(unread.toString('latin1', 0, MAX_PAM_HEADER_LENGTH));
+        if (!header) break;
+        const [width, height] = [Number(header[1]), Number(header[2])];
+        const pixels = new Int32Array(width * height);
+        draft = { picture: { pixels, width, height }, unfilled: new Uint8Array(pixels.buffer) };
+        unread = unread.subarray(header[0].length);
+      }
+      const copied = unread.copy(draft.unfilled);
+      unread = unread.subarray(copied);
+      draft.unfilled = draft.unfilled.subarray(copied);
+      if (draft.unfilled.length > 0) continue;
+      yield draft.picture;
+      draft = null;
     }
   }
 }

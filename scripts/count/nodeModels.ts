@@ -5,6 +5,7 @@ import { dirname, join } from 'node:path';
 import { loadLiteRt } from '@litertjs/core';
 
 import { compileModels } from '@/features/pose/lib/liteRtModels';
+import type { ModelName } from '@/features/pose/lib/tracker';
 import type { RunModel } from '@/features/pose/lib/trackPicture';
 
 const ROOT = join(__dirname, '../..');
@@ -16,6 +17,16 @@ function importScripts(path: string): void {
   Object.assign(globalThis, { ModuleFactory: evaluate(createRequire(path), dirname(path), path) });
 }
 
+export const STOCK_MODEL_FILES: Record<ModelName, string> = {
+  detector: join(ROOT, 'node_modules/@mediapipe/pose/pose_solution_packed_assets.data'),
+  landmarks: join(ROOT, 'node_modules/@mediapipe/pose/pose_landmark_full.tflite'),
+};
+
+export const MODEL_FILES: Record<ModelName, string> = {
+  detector: join(ROOT, 'src/assets/models/pose_detector.tflite'),
+  landmarks: join(ROOT, 'src/assets/models/pose_landmarks.tflite'),
+};
+
 /** Call once in a process. */
 export async function loadNodeModels(): Promise<RunModel> {
   Object.assign(globalThis, { self: globalThis, importScripts, Module: { printErr() {} } });
@@ -24,10 +35,8 @@ export async function loadNodeModels(): Promise<RunModel> {
   console.warn = () => {};
   await loadLiteRt(join(ROOT, 'node_modules/@litertjs/core/wasm'));
   console.warn = warn;
-  const bytes = (name: string) =>
-    new Uint8Array(readFileSync(join(ROOT, 'src/assets/models', name)));
   return compileModels({
-    detector: bytes('pose_detector.tflite'),
-    landmarks: bytes('pose_landmarks.tflite'),
+    detector: new Uint8Array(readFileSync(MODEL_FILES.detector)),
+    landmarks: new Uint8Array(readFileSync(MODEL_FILES.landmarks)),
   });
 }

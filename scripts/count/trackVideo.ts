@@ -23,7 +23,7 @@ export async function* trackVideo(
   const tracker = createTracker(maxFps);
   let examined = { ts: -Infinity, pixels: new Uint8Array() };
   for await (const { picture, ts } of decodeVideo(path, Math.max(CAMERA_FPS, maxFps))) {
-    const pixels = picture.pixels as Uint8Array<ArrayBuffer>;
+    const pixels = new Uint8Array(picture.pixels.buffer as ArrayBuffer);
     const repeated =
       ts - examined.ts < MAX_REPEAT_MS && Buffer.compare(pixels, examined.pixels) === 0;
     if (repeated || !isFrameDue(tracker.pacer, ts)) {

@@ -12,7 +12,7 @@ import { blankPicture, DOT_MODELS, DOTS, drawBody, turnedClockwise } from '../su
 
 test('a region is sampled from the right pixels, with black outside the picture', () => {
   const [width, height, side] = [40, 30, 16];
-  const pixels = new Uint8Array(width * height * 4).map(
+  const bytes = new Uint8Array(width * height * 4).map(
     (_, at) => [(at >> 2) % width, (at >> 2) / width, 255][at % 4] ?? 0
   );
   const number = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
@@ -24,17 +24,15 @@ test('a region is sampled from the right pixels, with black outside the picture'
   });
   fc.assert(
     fc.property(regions, (region) => {
-      const input = createModelInput(side, 0);
-      fillModelInput(input, { pixels, width, height, channels: 4 }, region);
+      const input = createModelInput(side);
+      fillModelInput(input, { pixels: new Int32Array(bytes.buffer), width, height }, region);
       const wrong = Array.from({ length: side * side }, (_, at) => at).filter((at) => {
         const { x, y } = regionToPicture(
           region,
           ((at % side) + 0.5) / side,
           (Math.floor(at / side) + 0.5) / side
         );
-        const [red, green, blue] = input.values
-          .subarray(at * 3)
-          .map((value) => Math.round(value * 255));
+        const [red, green, blue] = new Uint8Array(input.pixels.buffer, at * 4);
         const margin = Math.min(x, y, width - x, height - y);
         if (blue === 0) return margin > 0.01;
         return (
@@ -54,11 +52,9 @@ describe('the tracker', () => {
       const calls = [];
       const run = async (model, input) => {
         calls.push(model);
-        return DOT_MODELS[model].run([input.buffer]).map((buffer) => new Float32Array(buffer));
+        return DOT_MODELS[model].run([input]).map((buffer) => new Float32Array(buffer));
       };
-      const pose = unpackPose(
-        await trackPicture(tracker, { ...picture, channels: 3 }, index * 100, run)
-      );
+      const pose = unpackPose(await trackPicture(tracker, picture, index * 100, run));
       frames.push({ ...pose, calls });
     }
     return frames;
@@ -75,6 +71,13 @@ describe('the tracker', () => {
     ]);
     const knee = frames[2].keypoints.find(({ name }) => name === 'left_knee');
     expect(Math.hypot(knee.x - (480 - DOTS[25][1]), knee.y - DOTS[25][0])).toBeLessThan(6);
+  });
+
+  test("turns the 3D pose back from the crop's axes to the picture's", async () => {
+    const [{ keypoints }] = await track([turnedClockwise(body, 90)]);
+    const [nose, ankle] = [keypoints[0], keypoints[12]];
+    const direction = (from, to) => Math.atan2(to.y - from.y, to.x - from.x);
+    expect(direction(ankle.world, nose.world)).toBeCloseTo(direction(ankle, nose), 1);
   });
 
   test('reports an empty picture, and finds a body that comes back without the detector', async () => {

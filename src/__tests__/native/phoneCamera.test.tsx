@@ -167,8 +167,7 @@ describe('under the rotation lock', () => {
     // The screen still shows the sideways reflection, and the nose must be drawn on its dot.
     const preview = mirrored(seen);
     const { x, y } = onPreview(frames[0].keypoints[0], frames[0].size, preview, frames[0]);
-    const at = (Math.round(y) * preview.width + Math.round(x)) * 3;
-    expect([...preview.pixels.subarray(at, at + 2)]).toEqual([255, 0]);
+    expect(preview.pixels[Math.round(y) * preview.width + Math.round(x)]).toBe(255);
   });
 
   test('a phone that wavers between two ways up keeps the first', async () => {
@@ -231,6 +230,12 @@ test.each([
   const { faults } = await mountSource();
   phone.camera.onError({ code });
   expect(faults).toEqual([fault]);
+});
+
+test('every session shares one resizer', async () => {
+  await mountSource();
+  await mountSource();
+  expect(phone.resizersMade).toBe(1);
 });
 
 test('a phone with no front camera says so', async () => {

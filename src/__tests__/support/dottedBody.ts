@@ -27,18 +27,14 @@ export const DOTS = {
 export const blankPicture = (width, height) => ({
   width,
   height,
-  pixels: new Uint8Array(width * height * 3),
+  pixels: new Int32Array(width * height),
 });
 
 /** `sourceOf` gives the number of the pixel to copy to each place. */
 function redraw({ pixels }, width, height, sourceOf) {
   const drawn = blankPicture(width, height);
   for (let y = 0, to = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, to += 3) {
-      const from = sourceOf(x, y) * 3;
-      drawn.pixels[to] = pixels[from];
-      drawn.pixels[to + 1] = pixels[from + 1];
-    }
+    for (let x = 0; x < width; x++, to++) drawn.pixels[to] = pixels[sourceOf(x, y)];
   }
   return drawn;
 }
@@ -48,7 +44,7 @@ export function drawBody(width, height) {
   for (const [index, [x, y]] of Object.entries(DOTS)) {
     for (let row = y - DOT_RADIUS; row < y + DOT_RADIUS; row++) {
       for (let column = x - DOT_RADIUS; column < x + DOT_RADIUS; column++) {
-        picture.pixels.set([255, Number(index) * GREEN_STEP], (row * width + column) * 3);
+        picture.pixels[row * width + column] = 255 | ((Number(index) * GREEN_STEP) << 8);
       }
     }
   }
@@ -72,14 +68,14 @@ export function scaledTo(picture, { width, height }) {
   return redraw(picture, width, height, (x, y) => nearest(y) * picture.width + nearest(x));
 }
 
-/** The centre of each dot in a model's input, whose values run from `black` to 1. */
-function findDots(buffer, side, black) {
-  const values = new Float32Array(buffer);
-  if (values.length !== side * side * 3) throw new Error('The input has the wrong size.');
+/** The centre of each dot in a model's input. */
+function findDots(buffer, side) {
+  const bytes = new Uint8Array(buffer);
+  if (bytes.length !== side * side * 4) throw new Error('The input has the wrong size.');
   const sums = new Map();
   for (let at = 0; at < side * side; at++) {
-    if (values[at * 3] !== 1) continue;
-    const index = Math.round((((values[at * 3 + 1] - black) / (1 - black)) * 255) / GREEN_STEP);
+    if (bytes[at * 4] !== 255) continue;
+    const index = bytes[at * 4 + 1] / GREEN_STEP;
     const [x, y, count] = sums.get(index) ?? [0, 0, 0];
     sums.set(index, [x + (at % side) + 0.5, y + Math.floor(at / side) + 0.5, count + 1]);
   }
@@ -87,7 +83,7 @@ function findDots(buffer, side, black) {
 }
 
 function detect([input]) {
-  const dots = findDots(input, 224, -1);
+  const dots = findDots(input, 224);
   const boxes = new Float32Array(2254 * 12);
   const logits = new Float32Array(2254).fill(-10);
   if (dots.has(HIPS)) {
@@ -100,16 +96,17 @@ function detect([input]) {
 }
 
 function findLandmarks([input]) {
-  const dots = findDots(input, 256, 0);
+  const dots = findDots(input, 256);
   const values = new Float32Array(39 * 5);
   const heatmap = new Float32Array(64 * 64 * 39).fill(-20);
+  const world = new Float32Array(39 * 3);
   for (const [index, [x, y]] of dots) {
+    world.set([(x - 128) / 100, (y - 128) / 100, 0], index * 3);
     values.set([x, y, 0, 10, 10], index * 5);
     heatmap[(Math.round(y / 4) * 64 + Math.round(x / 4)) * 39 + index] = 10;
   }
   const found = Float32Array.of(dots.size === Object.keys(DOTS).length ? 1 : 0);
-  const [mask, world] = [new Float32Array(1), new Float32Array(39 * 3)];
-  return [values, found, mask, heatmap, world].map(({ buffer }) => buffer);
+  return [values, found, heatmap, world].map(({ buffer }) => buffer);
 }
 
 export const DOT_MODELS = {

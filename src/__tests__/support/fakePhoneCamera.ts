@@ -4,6 +4,7 @@ import { DOT_MODELS, scaledTo, turnedClockwise } from './dottedBody';
 import { fromNative } from './workletRuntime';
 
 export const phone = {
+  resizersMade: 0,
   wipe: () =>
     Object.assign(phone, {
       device: { sensorOrientation: 'portrait' },
@@ -22,7 +23,7 @@ function resize({ picture }, { crop, scale, rotation, pixelFormat, dataType }) {
   phone.beforeResize();
   // Any other crop would lose part of the picture, or read outside it.
   expect({ ...crop }).toEqual({ x: 0, y: 0, width: picture.width, height: picture.height });
-  expect([pixelFormat, dataType]).toEqual(['rgb', 'uint8']);
+  expect([pixelFormat, dataType]).toEqual(['rgba', 'uint8']);
   return turnedClockwise(scaledTo(picture, scale), parseInt(rotation, 10)).pixels.buffer;
 }
 
@@ -37,7 +38,12 @@ export const visionCamera = {
   Camera,
   useCameraDevice: () => phone.device,
   useCameraFormat: () => undefined,
-  VisionCameraProxy: { initFrameProcessorPlugin: () => fromNative({ call: resize }) },
+  VisionCameraProxy: {
+    initFrameProcessorPlugin() {
+      phone.resizersMade++;
+      return fromNative({ call: resize });
+    },
+  },
 };
 
 /** Only numbers, booleans, text and plain lists of them leave the camera's thread. */
@@ -54,7 +60,7 @@ export const tflite = {
     phone.beforeLoad();
     const { side, run } = DOT_MODELS[url];
     return {
-      inputs: [{ dataType: 'float32', shape: [1, side + phone.inputSideError, side, 3] }],
+      inputs: [{ dataType: 'uint8', shape: [1, side + phone.inputSideError, side, 4] }],
       runSync(inputs) {
         phone.modelRuns++;
         phone.beforeRun();

@@ -33,8 +33,8 @@ export interface Sighting {
 function readLandmark(outputs: Float32Array[], index: number, region: Region): Landmark {
   'worklet';
   const values = outputs[0];
-  const heatmap = outputs[3];
-  const world = outputs[4];
+  const heatmap = outputs[2];
+  const world = outputs[3];
   let across = values[index * 5] / LANDMARKS_SIDE;
   let down = values[index * 5 + 1] / LANDMARKS_SIDE;
 

@@ -3,16 +3,11 @@ import { type CompiledModel, loadAndCompile, Tensor } from '@litertjs/core';
 import type { ModelName } from './tracker';
 import type { RunModel } from './trackPicture';
 
-const UNUSED_MASK_OUTPUT = 2;
-
-async function runCompiled(
-  model: CompiledModel,
-  input: Float32Array<ArrayBuffer>
-): Promise<Float32Array[]> {
-  const tensor = new Tensor(input, model.getInputDetails()[0].shape);
+async function runCompiled(model: CompiledModel, input: ArrayBuffer): Promise<Float32Array[]> {
+  const tensor = new Tensor(new Uint8Array(input), model.getInputDetails()[0].shape);
   const outputs = await model.run(tensor).finally(() => tensor.delete());
-  return outputs.map((output, index) => {
-    const values = index === UNUSED_MASK_OUTPUT ? new Float32Array() : output.toTypedArray();
+  return outputs.map((output) => {
+    const values = output.toTypedArray();
     output.delete();
     return values as Float32Array;
   });

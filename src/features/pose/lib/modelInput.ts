@@ -1,30 +1,17 @@
 import type { Picture } from './picture';
 import type { Region } from './region';
 
-/** A model's square RGB input. */
+/** A model's square input. Its pixels are packed as a picture's are. */
 export interface ModelInput {
   side: number;
-  values: Float32Array<ArrayBuffer>;
-  /** The same memory as `values`. An interpreter copies integers faster than it does floats. */
-  bits: Int32Array;
-  /** The bits of the float that each byte from 0 to 255 becomes. */
-  levels: Int32Array;
+  pixels: Int32Array<ArrayBuffer>;
 }
 
 const FIXED_POINT_ONE = 65536;
 
-/** Black becomes `black`, and white becomes 1. */
-export function createModelInput(side: number, black: number): ModelInput {
+export function createModelInput(side: number): ModelInput {
   'worklet';
-  const values = new Float32Array(side * side * 3);
-  const levels = new Float32Array(256);
-  for (let byte = 0; byte < 256; byte++) levels[byte] = black + (byte / 255) * (1 - black);
-  return {
-    side,
-    values,
-    bits: new Int32Array(values.buffer),
-    levels: new Int32Array(levels.buffer),
-  };
+  return { side, pixels: new Int32Array(side * side) };
 }
 
 /**
@@ -33,8 +20,8 @@ export function createModelInput(side: number, black: number): ModelInput {
  */
 export function fillModelInput(input: ModelInput, picture: Picture, region: Region): void {
   'worklet';
-  const { side, bits, levels } = input;
-  const { pixels, width, height, channels } = picture;
+  const { side, pixels: sampled } = input;
+  const { pixels, width, height } = picture;
   const step = (region.side / side) * FIXED_POINT_ONE;
   // Never exactly 0, so that the clipping below can divide by them.
   const stepX = Math.round(Math.cos(region.angle) * step) || 1;
@@ -43,7 +30,7 @@ export function fillModelInput(input: ModelInput, picture: Picture, region: Regi
   const lastX = width * FIXED_POINT_ONE - 1;
   const lastY = height * FIXED_POINT_ONE - 1;
 
-  bits.fill(levels[0]);
+  sampled.fill(0);
   for (let row = 0; row < side; row++) {
     const rowX = Math.round(region.x * FIXED_POINT_ONE - half * stepX - (row - half) * stepY);
     const rowY = Math.round(region.y * FIXED_POINT_ONE - half * stepY + (row - half) * stepX);
@@ -57,14 +44,10 @@ export function fillModelInput(input: ModelInput, picture: Picture, region: Regi
 
     let x = (rowX + first * stepX) | 0;
     let y = (rowY + first * stepY) | 0;
-    let to = ((row * side + first) * 3) | 0;
-    const end = ((row * side + last) * 3) | 0;
+    let to = (row * side + first) | 0;
+    const end = (row * side + last) | 0;
     while (to <= end) {
-      const from = ((y >> 16) * width + (x >> 16)) * channels;
-      bits[to] = levels[pixels[from]];
-      bits[to + 1] = levels[pixels[from + 1]];
-      bits[to + 2] = levels[pixels[from + 2]];
-      to += 3;
+      sampled[to++] = pixels[(y >> 16) * width + (x >> 16)];
       x += stepX;
       y += stepY;
     }

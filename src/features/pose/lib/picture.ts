@@ -3,10 +3,10 @@ import type { Size } from '../types';
 /** Every source scales its upright frames to this many pixels on the long side. */
 export const PICTURE_LONG_SIDE = 384;
 
-/** An upright frame, row by row, with red, green and blue first in each pixel. */
+/** An upright frame, row by row. */
 export interface Picture extends Size {
-  pixels: Uint8Array | Uint8ClampedArray;
-  channels: 3 | 4;
+  /** One number for each pixel, whose bytes from the lowest up are red, green, blue and alpha. */
+  pixels: Int32Array;
 }
 
 const BRIGHTNESS_GRID = 16;
@@ -18,14 +18,14 @@ export function pictureSizeFor({ width, height }: Size): Size {
 }
 
 /** From 0 to 1, over a coarse grid. */
-export function meanBrightness({ pixels, width, height, channels }: Picture): number {
+export function meanBrightness({ pixels, width, height }: Picture): number {
   'worklet';
   let sum = 0;
   for (let row = 0.5; row < BRIGHTNESS_GRID; row++) {
     const rowStart = Math.floor((row * height) / BRIGHTNESS_GRID) * width;
     for (let column = 0.5; column < BRIGHTNESS_GRID; column++) {
-      const at = (rowStart + Math.floor((column * width) / BRIGHTNESS_GRID)) * channels;
-      sum += pixels[at] + pixels[at + 1] + pixels[at + 2];
+      const pixel = pixels[rowStart + Math.floor((column * width) / BRIGHTNESS_GRID)];
+      sum += (pixel & 255) + ((pixel >> 8) & 255) + ((pixel >> 16) & 255);
     }
   }
   return sum / (BRIGHTNESS_GRID * BRIGHTNESS_GRID * 3 * 255);

@@ -2,10 +2,7 @@ import type { PackedPose } from './packedPose';
 import type { Picture } from './picture';
 import { beginFrame, continueFrame, endFrame, type ModelName, type Tracker } from './tracker';
 
-export type RunModel = (
-  model: ModelName,
-  input: Float32Array<ArrayBuffer>
-) => Promise<Float32Array[]>;
+export type RunModel = (model: ModelName, input: ArrayBuffer) => Promise<Float32Array[]>;
 
 /** One frame through the pipeline, where inference is asynchronous. */
 export async function trackPicture(

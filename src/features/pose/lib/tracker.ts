@@ -21,7 +21,7 @@ interface Attempt {
 }
 
 export interface ModelCall extends Attempt {
-  input: Float32Array<ArrayBuffer>;
+  input: ArrayBuffer;
 }
 
 /** Holds typed arrays: on a phone, make it inside the worklet and keep it there. */
@@ -37,8 +37,8 @@ export function createTracker(maxFps: number): Tracker {
   'worklet';
   return {
     inputs: {
-      detector: createModelInput(DETECTOR_SIDE, -1),
-      landmarks: createModelInput(LANDMARKS_SIDE, 0),
+      detector: createModelInput(DETECTOR_SIDE),
+      landmarks: createModelInput(LANDMARKS_SIDE),
     },
     pacer: createPacer(maxFps),
     track: createTrack(),
@@ -53,7 +53,7 @@ function nextCall(tracker: Tracker, picture: Picture): ModelCall | null {
   if (!attempt) return null;
   const input = tracker.inputs[attempt.model];
   fillModelInput(input, picture, attempt.region);
-  return { model: attempt.model, region: attempt.region, input: input.values };
+  return { model: attempt.model, region: attempt.region, input: input.pixels.buffer };
 }
 
 /** Looks where the body is expected, and only if it is not there searches the whole picture. */
@@ -69,7 +69,7 @@ export function beginFrame(tracker: Tracker, picture: Picture, ts: number): Mode
   return nextCall(tracker, picture);
 }
 
-/** Takes a call's outputs, in the model's order. The landmark model's mask is never read. */
+/** Takes a call's outputs, in the model's order. */
 export function continueFrame(
   tracker: Tracker,
   picture: Picture,

@@ -17,7 +17,11 @@ function toPicture(bitmap: ImageBitmap): Picture {
   context.imageSmoothingQuality = 'medium';
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  return { pixels: context.getImageData(0, 0, width, height).data, width, height, channels: 4 };
+  return {
+    pixels: new Int32Array(context.getImageData(0, 0, width, height).data.buffer),
+    width,
+    height,
+  };
 }
 
 async function answer(request: WorkerRequest): Promise<WorkerReply> {

@@ -59,17 +59,18 @@ function uprightPicture(frame: Frame, turn: number, resize: ResizePlugin['resize
   const crop = { x: 0, y: 0, width: frame.width, height: frame.height };
   const scale = pictureSizeFor(crop);
   const rotation = `${turn as 0 | 90 | 180 | 270}deg` as const;
-  const pixels = resize(frame, { crop, scale, rotation, pixelFormat: 'rgb', dataType: 'uint8' });
+  const bytes = resize(frame, { crop, scale, rotation, pixelFormat: 'rgba', dataType: 'uint8' });
+  const pixels = new Int32Array(bytes.buffer);
   return turn % 180 === 0
-    ? { pixels, width: scale.width, height: scale.height, channels: 3 }
-    : { pixels, width: scale.height, height: scale.width, channels: 3 };
+    ? { pixels, width: scale.width, height: scale.height }
+    : { pixels, width: scale.height, height: scale.width };
 }
 
 function examine({ tracker, models }: Workbench, picture: Picture, ts: number): PackedPose {
   'worklet';
   let call = beginFrame(tracker, picture, ts);
   while (call) {
-    const outputs = models[call.model].runSync([call.input.buffer]);
+    const outputs = models[call.model].runSync([call.input]);
     const values = outputs.map((output) => new Float32Array(output));
     call = continueFrame(tracker, picture, call, values);
   }

@@ -15,7 +15,7 @@ async function loadModel(name: ModelName, side: number): Promise<BoxedHybridObje
   const model = await loadTensorflowModel({ url: localUri! }, []);
   // Given an input of the wrong size, a model says nothing and runs on what it had before.
   const [{ dataType, shape }] = model.inputs;
-  if (dataType !== 'float32' || shape.join() !== [1, side, side, 3].join()) {
+  if (dataType !== 'uint8' || shape.join() !== [1, side, side, 4].join()) {
     throw new Error(`The ${name} model takes ${dataType} ${shape.join(' x ')}.`);
   }
   return NitroModules.box(model);

@@ -7,13 +7,13 @@ import {
   useFrameProcessor,
 } from 'react-native-vision-camera';
 import { useRunOnJS } from 'react-native-worklets-core';
-import { useResizePlugin } from 'vision-camera-resize-plugin';
 
 import { type PackedPose, unpackPose } from '../../lib/packedPose';
 import type { PoseSourceProps, SourceFault } from '../../types';
 import { createFrameHandler } from './frameHandler';
 import { type BoxedModels, loadModels } from './models';
 import { turnOf } from './orientation';
+import { sharedResizer } from './resizer';
 import type { Turns } from './useTurns';
 
 const NANOSECONDS_PER_MS = 1e6;
@@ -54,7 +54,7 @@ export function usePoseProcessor(
     loadModels().then(setModels, () => latest.current.onFault('model'));
   }, []);
 
-  const { resize } = useResizePlugin();
+  const { resize } = sharedResizer();
   const handleFrame = useMemo(() => {
     if (!models) return ignoreFrame;
     const facts = { ...platformFacts(sensorOrientation), heldTurn };
