@@ -1,4 +1,4 @@
-import type { Tallies } from './playSessions';
+import type { Tallies } from './sessionLog';
 
 const HEADINGS = ['Squats', 'Pushups', 'Plank', 'Out of sight'];
 

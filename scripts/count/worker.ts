@@ -2,7 +2,8 @@
 import { stat } from 'node:fs/promises';
 
 import { loadNodeModels } from './nodeModels';
-import { playSessions, type Tallies } from './playSessions';
+import { playSessions } from './playSessions';
+import type { Tallies } from './sessionLog';
 import { cachedMoments } from './poseCache';
 import { trackVideo } from './trackVideo';
 

@@ -40,7 +40,12 @@ test('names each file that cannot be counted, with the cause, and goes on to the
   expect(stderr.trim().split('\n')).toEqual(
     Object.entries(causes).map(([name, cause]) => `Cannot count ${name}: ${cause}.`)
   );
-  const nobody = { reps: 0, heldSeconds: 0, lostSight: [[1.53, 2.97]] };
+  const nobody = {
+    reps: 0,
+    heldSeconds: 0,
+    lostSight: [[1.53, 2.97]],
+    notices: [[1.53, 2.97, expect.any(String), 'lost']],
+  };
   expect(results).toEqual([{ file: 'whole.mp4', squat: nobody, pushup: nobody, plank: nobody }]);
   expect(status).toBe(1);
 });
