@@ -1,4 +1,4 @@
-// Copies the Screen Time extensions out of their package, after each install. The package would do
+// Copies the Screen Time extensions out of their package, once it is patched. The package would do
 // this itself, but would also overwrite our target configs, which set the deployment target.
 import { cpSync, readdirSync } from 'node:fs';
 

@@ -67,6 +67,13 @@ function reasonsByCategory(manifestPath) {
   );
 }
 
+/** Syntax only: types need Apple's compiler. */
+function parsesAsSwift(source) {
+  const parser = new (require('tree-sitter'))();
+  parser.setLanguage(require('tree-sitter-swift'));
+  return !parser.parse(source).rootNode.hasError;
+}
+
 beforeAll(() => {
   project = mkdtempSync(join(tmpdir(), 'earned-time-prebuild-'));
   for (const path of INPUTS) cpSync(join(ROOT, path), join(project, path), { recursive: true });
@@ -84,6 +91,21 @@ describe('the iPhone app', () => {
       .map((id) => xcode.objects[xcode.objects[id].fileRef].path)
       .filter((path) => path?.endsWith('.appex'));
     expect(embedded.sort()).toEqual(EXTENSIONS.map(([name]) => `${name}.appex`));
+  });
+
+  test('starts from a scene, as the iOS 27 SDK requires', () => {
+    const manifest = readPlist('ios/EarnedTime/Info.plist').UIApplicationSceneManifest;
+    expect(manifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ],
+      },
+    });
+    const appDelegate = read('ios/EarnedTime/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toMatch(/UIWindow\(frame|startReactNative/);
   });
 
   test('may use Screen Time, and shares its app group with the library', () => {
@@ -105,9 +127,10 @@ describe('the iPhone app', () => {
     });
   });
 
-  test('asks for the camera, and not for the microphone or location', () => {
+  test('gives reasons for the camera and motion, and none for the microphone or location', () => {
     const keys = Object.keys(readPlist('ios/EarnedTime/Info.plist'));
     expect(keys).toContain('NSCameraUsageDescription');
+    expect(keys).toContain('NSMotionUsageDescription');
     expect(keys.filter((key) => /Microphone|Location/.test(key))).toEqual([]);
   });
 });
@@ -136,7 +159,9 @@ describe.each(EXTENSIONS)('the %s extension', (name, extensionPoint) => {
     expect(info.NSExtension.NSExtensionPointIdentifier).toBe(extensionPoint);
     expect(info).toHaveProperty('REACT_NATIVE_DEVICE_ACTIVITY_APP_GROUP');
     const principalClass = info.NSExtension.NSExtensionPrincipalClass.split('.').pop();
-    expect(read(`targets/${name}/${principalClass}.swift`)).toContain(`class ${principalClass}:`);
+    const swift = read(`targets/${name}/${principalClass}.swift`);
+    expect(swift).toContain(`class ${principalClass}:`);
+    expect(parsesAsSwift(swift)).toBe(true);
     expect(read(`targets/${name}/Shared.swift`)).toBe(
       read('node_modules/react-native-device-activity/ios/Shared.swift')
     );
@@ -203,12 +228,8 @@ describe('our native modules', () => {
     for (const it of functions) expect(typescript).toContain(`${it}(`);
   });
 
-  // Syntax only: types need Apple's compiler.
   test.each(MODULES)('the Swift of %s parses', (name) => {
-    const parser = new (require('tree-sitter'))();
-    parser.setLanguage(require('tree-sitter-swift'));
-    const parses = (source) => !parser.parse(source).rootNode.hasError;
-    expect(parses('func broken( {')).toBe(false);
-    expect(swiftFiles(name).filter((file) => !parses(read(file)))).toEqual([]);
+    expect(parsesAsSwift('func broken( {')).toBe(false);
+    expect(swiftFiles(name).filter((file) => !parsesAsSwift(read(file)))).toEqual([]);
   });
 });

@@ -76,8 +76,9 @@ describe.each(['ios', 'android'])('the %s release bundle', (platform) => {
   });
 
   test('has the camera, with its frame processor as source text for the worklet runtime', () => {
-    expect(sources).toContainEqual(expect.stringMatching(/sources\/phone\/frameHandler\.ts$/));
-    expect(/code:["'`]function workbenchFor/.test(code)).toBe(true);
+    expect(sources).toContainEqual(expect.stringContaining('pose/sources/phone/'));
+    const workletThatRunsAModel = /code:(["'`])function (?:(?!\1)[^\\]|\\.)*\.runSync\(/;
+    expect(workletThatRunsAModel.test(code)).toBe(true);
   });
 
   test.each(STAND_INS)('has no $name', ({ files, phrase, from }) => {
