@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 const ROOT = resolve(__dirname, '../../..');
@@ -12,28 +12,28 @@ const STAND_INS = [
     name: 'scripted pose',
     files: /features\/pose\/(scripted|sources\/demo)\//,
     phrase: 'burstMs',
-    from: 'src/features/pose/scripted/reception.ts',
   },
   {
     name: 'pretend shield',
     files: /features\/blocking\/(preview\/|.*\.web\.)/,
     phrase: 'Pretend apps',
-    from: 'src/features/blocking/components/PreviewApps.web.tsx',
   },
   {
     name: 'settable entitlement',
     files: /subscription\/services\/localService/,
     phrase: 'pretendStore',
-    from: 'src/features/subscription/services/localService.ts',
   },
   {
     name: 'browser runtime',
     files:
       /@litertjs|@mediapipe|canvaskit-wasm|react-native-web\/|sources\/browser\/|src\/(features|shared)\/.*\.web\./,
     phrase: '/litert/',
-    from: 'src/features/pose/sources/browser/examiner.ts',
   },
 ];
+
+const APP_FILES = readdirSync(join(ROOT, 'src'), { recursive: true })
+  .filter((path) => /\.tsx?$/.test(path))
+  .map((path) => join(ROOT, 'src', path));
 
 let output;
 
@@ -81,9 +81,9 @@ describe.each(['ios', 'android'])('the %s release bundle', (platform) => {
     expect(workletThatRunsAModel.test(code)).toBe(true);
   });
 
-  test.each(STAND_INS)('has no $name', ({ files, phrase, from }) => {
-    expect(from).toMatch(files);
-    expect(readFileSync(join(ROOT, from), 'utf8')).toContain(phrase);
+  test.each(STAND_INS)('has no $name', ({ files, phrase }) => {
+    const holdsPhrase = (path) => readFileSync(path, 'utf8').includes(phrase);
+    expect(APP_FILES.filter((path) => files.test(path)).some(holdsPhrase)).toBe(true);
     expect(sources.filter((source) => files.test(source))).toEqual([]);
     expect(code.includes(phrase)).toBe(false);
   });
