@@ -1,15 +1,11 @@
 import { absent, getDown, hold, plank, squat, stand } from '@/features/pose/scripted/moves';
 import { walkBack, walkOut } from '@/features/pose/scripted/walking';
-import { cueBetween } from '@/features/session/lib/cues';
 
-import { scenesOf } from '../support/coaching';
+import { scenesOf, spokenIn } from '../support/coaching';
 
 const COUNTDOWN = ['5', '4', '3', '2', '1', 'Go'];
 
-function wordsFor(exercise, script, scene = {}) {
-  const scenes = scenesOf(exercise, script, scene);
-  return scenes.slice(1).flatMap((now, at) => cueBetween(scenes[at], now, exercise)?.words ?? []);
-}
+const wordsFor = (exercise, script, filming = {}) => spokenIn(scenesOf(exercise, script, filming));
 
 test('a set is talked through: the countdown, each rep, lost and found', () => {
   const away = [walkOut('left'), hold(2000), walkBack(), stand(1000)];
@@ -17,6 +13,7 @@ test('a set is talked through: the countdown, each rep, lost and found', () => {
     ...COUNTDOWN,
     '1',
     '2',
+    '2 minutes earned',
     "Can't see you. Move right",
     'Counting again',
     '3',
@@ -27,8 +24,10 @@ test('a plank is called every 10 s, and not every second', () => {
   const script = [stand(1500), getDown(plank(1)), plank(24_000)];
   expect(wordsFor('plank', script, { orientation: 'landscape', fps: 5 })).toEqual([
     ...COUNTDOWN,
-    '10 seconds',
-    '20 seconds',
+    'Holding. 10 seconds to go',
+    '5 seconds to go',
+    '10 seconds. 1 minute earned',
+    '20 seconds. 2 minutes earned',
   ]);
 });
 
@@ -41,7 +40,7 @@ test('leaving during the countdown says so, and the countdown starts over', () =
   expect(wordsFor('squat', [stand(1000), absent(3000), stand(6500)])).toEqual([
     '5',
     '4',
-    'Get into view. Show your hips and knees',
+    'Get into view. Show your whole body',
     ...COUNTDOWN,
   ]);
 });

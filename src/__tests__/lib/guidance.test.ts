@@ -4,6 +4,8 @@ import { KEYPOINT_NAMES } from '@/features/pose/lib/keypointNames';
 import { absent, getDown, hold, plank, seenAs, squat, stand } from '@/features/pose/scripted/moves';
 import { walkBack, walkOut, walkTo } from '@/features/pose/scripted/walking';
 import { createCoach } from '@/features/session/lib/coach';
+import { fitWords } from '@/features/session/lib/fitWords';
+import { noticeOf } from '@/features/session/lib/status';
 import { createSteady, MIN_SHOWN_MS } from '@/features/session/lib/steady';
 import { LOST_SIGHT_BANNER as BANNER } from '@/features/session/lib/wording';
 import { EXERCISES } from '@/shared/exercises';
@@ -68,8 +70,8 @@ describe('the line under the banner', () => {
       [nudgePhone({ pitch: 33 }), hold(2500)],
       'Knees out of view. Tilt the phone down',
     ],
-    ['gone from the middle', absent(2500), 'Show your hips and knees'],
-    ['long gone', [walkOut('left'), hold(20_000)], 'Show your hips and knees'],
+    ['gone from the middle', absent(2500), 'Show your whole body'],
+    ['long gone', [walkOut('left'), hold(20_000)], 'Show your whole body'],
   ])('%s', (_name, script, line) => {
     expect(lastNotice('squat', [ready, script])).toBe(`${BANNER} / ${line}`);
   });
@@ -83,7 +85,7 @@ describe('the line under the banner', () => {
 
   test('stays general when the source does not give its size', () => {
     expect(lastNotice('squat', [ready, walkOut('left'), hold(2000)], { withSize: false })).toBe(
-      `${BANNER} / Show your hips and knees`
+      `${BANNER} / Show your whole body`
     );
   });
 });
@@ -95,7 +97,7 @@ test('a user in the middle of the picture is told nothing but that they are coun
   const script = [stand(1500), getDown(plank(1)), plank(15_000)];
   const dropouts = { share: 0.2, burstMs: 300 };
   const held = scenesOf('plank', script, { orientation: 'landscape', dropouts });
-  expect(noticesAfter(8000, held)).toEqual(['Counting']);
+  expect(noticesAfter(8000, held)).toEqual(['Holding']);
 });
 
 test('a half-framed body stays in placement, and is told which joints are out of view', () => {
@@ -106,6 +108,51 @@ test('a half-framed body stays in placement, and is told which joints are out of
     missing: ['knee'],
     status: { line: 'Knees out of view' },
   });
+});
+
+describe('with only the lower body in the picture', () => {
+  const fromTheChestDown = { yaw: 20, distance: 1.5, height: 0.5, pitch: -8 };
+
+  test('a body that the model cannot find is asked for whole, not for the joints in view', () => {
+    expect(lastNotice('squat', absent(3000))).toBe('Get into view / Show your whole body');
+    expect(lastNotice('pushup', absent(3000))).toBe('Get into view / Show your head and arms');
+  });
+
+  test('one that it finds is warned throughout, though the head dips into view', () => {
+    const scenes = scenesOf('squat', [ready, squat({ reps: 4, ms: 3000 })], fromTheChestDown);
+    expect(noticesAfter(READY_MS, scenes)).toEqual(['Counting / Show your whole body']);
+  });
+
+  test('a try that fails is blamed on the picture', () => {
+    const script = [ready, squat({ depth: 0.18 }), stand(500)];
+    expect(lastNotice('squat', script, fromTheChestDown)).toBe('Show your whole body');
+  });
+
+  test('walking back from the phone leaves no warning in the countdown', () => {
+    const script = [walkTo({ z: -1.2, ms: 10 }), hold(500), walkBack(1500), stand(2000)];
+    expect(lastNotice('squat', script)).toBe('Get ready');
+  });
+});
+
+test('someone too tall for a sideways phone is told to get down, not to tilt it', () => {
+  const low = { orientation: 'landscape', height: 0.1, pitch: 0, distance: 2.2 };
+  expect(lastNotice('pushup', stand(3000), low)).toBe('Get into view / Get down on the floor');
+});
+
+test('a plank with no elbow in view is told so in placement', () => {
+  const filming = { orientation: 'landscape', confidence: { elbow: 0.2 } };
+  expect(lastNotice('plank', plank(3000), filming)).toBe('Get into view / Elbows out of view');
+});
+
+test('the video tool lists advice, and not plain progress', () => {
+  const script = [ready, squat({ depth: 0.18 }), stand(3000), walkOut('left', 5000), hold(2000)];
+  const listed = scenesOf('squat', script).map(({ status }) => JSON.stringify(noticeOf(status)));
+  expect([...new Set(listed)].map((notice) => JSON.parse(notice))).toEqual([
+    null,
+    { words: 'Go lower', kind: 'hint' },
+    { words: 'Move right', kind: 'warning' },
+    { words: 'Move right', kind: 'lost' },
+  ]);
 });
 
 describe('in dim light, with confidence wandering from 0.4 to 0.6 at 10 fps', () => {
@@ -177,5 +224,17 @@ test('no frame, however broken, throws or leaves the screen without words', () =
         });
       }
     )
+  );
+});
+
+test('words are broken where that lets them be largest, and between sentences if at all', () => {
+  const room = { width: 290, height: 80 };
+  expect(fitWords('Go lower', 48, room)).toEqual({ text: 'Go lower', size: 48 });
+  expect(fitWords('Stand all the way up', 48, room)).toEqual({
+    text: 'Stand all\nthe way up',
+    size: 40,
+  });
+  expect(fitWords('Hold broken. The 10 s start again', 48, room).text).toBe(
+    'Hold broken.\nThe 10 s start again'
   );
 });

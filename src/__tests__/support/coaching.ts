@@ -1,14 +1,44 @@
 import { perform } from '@/features/pose/scripted/perform';
 import { createCoach } from '@/features/session/lib/coach';
+import { createVoice } from '@/features/session/lib/voice';
 
-/** What the Session screen would show after each frame of a script, with the frame's time. */
-export function scenesOf(exercise, script, scene = {}) {
+import { mapKeypoints } from './counting';
+
+const TICK_MS = 100;
+
+const ON_THE_FLOOR = { height: 0.1, noise: 1, fps: 30 };
+const SIDEWAYS = { ...ON_THE_FLOOR, orientation: 'landscape', pitch: 8, distance: 2.2 };
+
+/** The phone as the Session screen asks for it to be propped. */
+export const FILMING = {
+  squat: { ...ON_THE_FLOOR, yaw: 40, pitch: 15 },
+  pushup: SIDEWAYS,
+  plank: SIDEWAYS,
+};
+
+/**
+ * What the Session screen would show and say, at a minute a rep, after each frame and at each tick
+ * of its clock.
+ */
+export function coachFrames(exercise, frames) {
   const coach = createCoach(exercise, 0);
-  return perform(script, scene).map((frame) => {
+  const voice = createVoice(coach.sceneAt(0), 0, 10);
+  const scenes = [];
+  function look(at) {
+    const scene = coach.sceneAt(at);
+    scenes.push({ ...scene, at, cue: voice(scene, at) });
+  }
+  let tick = TICK_MS;
+  for (const frame of frames) {
+    for (; tick < frame.ts; tick += TICK_MS) look(tick);
     coach.see(frame, frame.ts);
-    return { ...coach.sceneAt(frame.ts), at: frame.ts };
-  });
+    look(frame.ts);
+  }
+  return scenes;
 }
+
+export const scenesOf = (exercise, script, filming = {}) =>
+  coachFrames(exercise, perform(script, filming));
 
 /** Each different notice in turn, as "title / line", with when it came up. */
 export function noticesIn(scenes) {
@@ -18,4 +48,28 @@ export function noticesIn(scenes) {
       words: [status.title, status.line].filter(Boolean).join(' / '),
     }))
     .filter(({ words }, index, all) => words !== all[index - 1]?.words);
+}
+
+export const spokenIn = (scenes) => scenes.flatMap(({ cue }) => cue?.words ?? []);
+
+/** The same frames from a phone that feels gravity. `tiltAt` gives what differs from upright. */
+export function withTilt(frames, tiltAt) {
+  return frames.map((frame) => ({
+    ...frame,
+    tilt: { lean: 0, roll: 0, handled: false, ...tiltAt(frame.ts) },
+  }));
+}
+
+/** The same frames from a phone that is rolled off level. */
+export function rolled(frames, degrees) {
+  const [cos, sin] = [Math.cos, Math.sin].map((of) => of((degrees * Math.PI) / 180));
+  const turn = (point, cx = 0, cy = 0) => ({
+    ...point,
+    x: cx + (point.x - cx) * cos - (point.y - cy) * sin,
+    y: cy + (point.x - cx) * sin + (point.y - cy) * cos,
+  });
+  return mapKeypoints(frames, (point, { size }) => ({
+    ...turn(point, size.width / 2, size.height / 2),
+    world: turn(point.world),
+  }));
 }

@@ -12,7 +12,7 @@ import { preferences } from '@/shared/preferences';
 import { bankSession, saveRep } from './banking';
 import { cuePlayer } from './cues/player';
 import { createCoach, type Scene } from './lib/coach';
-import { cueBetween } from './lib/cues';
+import { createVoice } from './lib/voice';
 
 const TICK_MS = 100;
 
@@ -34,6 +34,7 @@ export function startSession(exercise: Exercise): LiveSession {
   const opening = { id: randomUUID(), exercise, rateTenths, startedAt: new Date().toISOString() };
   const coach = createCoach(exercise, uptimeMs());
   const scene = createStore(() => coach.sceneAt(uptimeMs()));
+  const voice = createVoice(scene.getState(), uptimeMs(), rateTenths);
   let finishedByUser = false;
 
   function record({ reps, heldSeconds }: Scene): OpenSession {
@@ -56,7 +57,7 @@ export function startSession(exercise: Exercise): LiveSession {
     }
     scene.setState(after);
 
-    const cue = cueBetween(before, after, exercise);
+    const cue = voice(after, now);
     if (cue) cuePlayer.play(cue, preferences.get().spokenCues);
     else if (after.status.kind === 'stopped' && after.state !== before.state) cuePlayer.stop();
   }

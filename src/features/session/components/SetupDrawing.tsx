@@ -17,10 +17,10 @@ const MEASURE_Y = FLOOR - 10;
 /** The phone on the floor, the way round that suits the exercise, and the user across from it. */
 export function SetupDrawing({ exercise, width }: { exercise: Exercise; width: number }) {
   const colors = useColors();
-  const { phone, distance } = SETUPS[exercise];
+  const { onTheFloor, distance } = SETUPS[exercise];
   const unit = width / BOX.width;
-  const shape = PHONES[phone];
-  const [near, far] = [shape.width + 12, FIGURE_LEFT + (phone === 'upright' ? 30 : -4)];
+  const shape = onTheFloor ? PHONES.sideways : PHONES.upright;
+  const [near, far] = [shape.width + 12, FIGURE_LEFT + (onTheFloor ? -4 : 30)];
   const line = { unit, weight: 1.5, tone: 'muted' } as const;
   return (
     <View aria-hidden style={{ width, height: BOX.height * unit }}>

@@ -4,7 +4,7 @@ import type { Cue } from '../lib/cues';
 import type { CuePlayer } from './types';
 
 /** Milliseconds of wait and buzz, in turn: long enough to hear from a phone on the floor. */
-const PATTERNS: Record<Cue['kind'], number[]> = {
+const PATTERNS: Record<Exclude<Cue['kind'], 'aside'>, number[]> = {
   tick: [0, 60],
   go: [0, 400],
   rep: [0, 150],
@@ -14,7 +14,7 @@ const PATTERNS: Record<Cue['kind'], number[]> = {
 
 export const cuePlayer: CuePlayer = {
   play({ kind }, wanted) {
-    if (wanted) Vibration.vibrate(PATTERNS[kind]);
+    if (wanted && kind !== 'aside') Vibration.vibrate(PATTERNS[kind]);
   },
   stop: () => Vibration.cancel(),
 };

@@ -1,5 +1,7 @@
 import type { SourceFault } from '@/features/pose/types';
 
+import { MAX_FRAME_GAP_MS } from './sight';
+
 export type CameraTrouble = SourceFault | 'stalled';
 
 export interface CameraHealth {
@@ -26,7 +28,6 @@ export const STALLED_AFTER_MS = 5000;
 export const START_WITHIN_MS = 20_000;
 /** Time enough for the session to find the user again, so that "Step back" never flashes by. */
 const RECOVERED_AFTER_MS = 700;
-const LIVE_WITHIN_MS = 700;
 
 const RESTART_AFTER_MS: Record<CameraTrouble, number> = {
   stalled: 0,
@@ -81,7 +82,7 @@ export function createCameraWatch(startedAt: number): CameraWatch {
     read(now) {
       if (now >= stallsAt) fail('stalled', now);
       if (restartAt !== null && now >= restartAt) restart(now);
-      return { trouble, starting, restarts, live: now - lastFrameAt <= LIVE_WITHIN_MS };
+      return { trouble, starting, restarts, live: now - lastFrameAt <= MAX_FRAME_GAP_MS };
     },
   };
 }

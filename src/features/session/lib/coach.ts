@@ -1,19 +1,23 @@
 import { EXERCISE_RULES } from '@/features/counting/exercises';
 import type { LimbJoint, PoseFrame, SourceFault } from '@/features/pose/types';
-import type { Exercise } from '@/shared/exercises';
+import { type Exercise, isHeld } from '@/shared/exercises';
 
 import type { SessionView } from '../types';
 import { type CameraHealth, createCameraWatch } from './cameraWatch';
 import { createGuide } from './guide';
+import { createHoldWatch, type HoldProgress } from './holdWatch';
 import { createSession } from './machine';
+import { createPaceWatch } from './paceWatch';
 import { chooseStatus, type Status } from './status';
 
 /** Everything that the Session screen shows at one moment. */
-export interface Scene extends Omit<SessionView, 'hint'> {
+export interface Scene extends SessionView {
   status: Status;
   camera: CameraHealth;
   /** The needed joints that are out of view. */
   missing: LimbJoint[];
+  /** Null for an exercise done in reps. */
+  hold: HoldProgress | null;
 }
 
 interface Coach {
@@ -32,11 +36,13 @@ export function createCoach(
   startedAt: number,
   firstState: 'placing' | 'active' = 'placing'
 ): Coach {
-  const { joints } = EXERCISE_RULES[exercise];
+  const joints = EXERCISE_RULES[exercise].placementJoints;
   const machine = createSession(exercise, firstState);
   const watch = createCameraWatch(startedAt);
-  let guide = createGuide(joints);
-  let previous: Scene | null = null;
+  const followHold = isHeld(exercise) ? createHoldWatch() : null;
+  const pace = isHeld(exercise) ? null : createPaceWatch();
+  let guide = createGuide(exercise);
+  let camera = watch.read(startedAt);
 
   return {
     fault: watch.fault,
@@ -44,26 +50,27 @@ export function createCoach(
     finish: machine.finish,
     see(frame, now) {
       watch.frame(now);
-      guide.see(frame, now);
       machine.see(frame, now);
+      const { state, reps } = machine.view();
+      guide.see(frame, now, state === 'active' || state === 'lostSight');
+      if (state === 'active') pace?.see(frame, reps, now);
     },
     resume(now) {
       if (machine.view().state !== 'paused') return;
-      guide = createGuide(joints);
+      guide = createGuide(exercise);
       watch.resume(now);
       machine.resume(now);
     },
     sceneAt(now) {
       machine.tick(now);
-      const { hint, ...view } = machine.view();
+      const view = machine.view();
       const cameraIsOff = view.state === 'paused' || view.state === 'finished';
-      const camera =
-        cameraIsOff && previous ? { ...previous.camera, live: false } : watch.read(now);
+      camera = cameraIsOff ? { ...camera, live: false } : watch.read(now);
       const guidance = guide.read(now);
-
-      const status = chooseStatus({ view: { ...view, hint }, camera, guidance, joints });
-      previous = { ...view, status, camera, missing: guidance.missing };
-      return previous;
+      const hold = followHold?.(view, now) ?? null;
+      const tooFast = pace?.isTooFast(now) ?? false;
+      const status = chooseStatus({ view, camera, guidance, joints, hold, tooFast });
+      return { ...view, status, camera, missing: guidance.missing, hold };
     },
   };
 }

@@ -1,40 +1,78 @@
-import type { Exercise } from '@/shared/exercises';
+import { earnedTenths } from '@/features/balance/lib/earning';
+import { PLANK_SECONDS_PER_REP } from '@/shared/exercises';
+import { formatCount } from '@/shared/format';
 
 import type { Scene } from './coach';
+import type { HoldProgress } from './holdWatch';
 import { isCounting } from './status';
+import { HOLD_BROKEN } from './wording';
 
 export interface Cue {
-  /** For phones that vibrate instead of speaking. */
-  kind: 'tick' | 'go' | 'rep' | 'advice' | 'alarm';
+  /** For phones that vibrate instead of speaking. An aside has no meaning without its words. */
+  kind: 'tick' | 'go' | 'rep' | 'advice' | 'alarm' | 'aside';
   words: string;
 }
 
-type Moment = Pick<Scene, 'status' | 'countdown' | 'reps' | 'heldSeconds'>;
+export type HoldNews = 'started' | 'halfway' | 'broken' | 'ended';
 
-/** What to say about a change on the screen: at most one thing, the most pressing. */
-export function cueBetween(before: Moment, now: Moment, exercise: Exercise): Cue | null {
-  const { kind, title, line } = now.status;
-  const entered = kind !== before.status.kind;
-  const retitled = title !== before.status.title;
+const MINUTES_EVERY_REPS = 10;
 
-  if (kind === 'stopped' || kind === 'starting') return null;
+export function minutesEarned(reps: number, rateTenths: number): string {
+  return `${formatCount(earnedTenths({ reps, rateTenths }) / 10, 'minute')} earned`;
+}
+
+export function tellsMinutes({ reps, hold }: Scene): boolean {
+  return hold !== null || reps % MINUTES_EVERY_REPS === 0;
+}
+
+/** The countdown and the count, which are worth saying only at the moment that they change. */
+export function countCue(before: Scene, now: Scene, rateTenths: number): Cue | null {
+  const { kind } = now.status;
   if (now.reps > before.reps) {
-    const words = exercise === 'plank' ? `${now.heldSeconds} seconds` : String(now.reps);
-    return { kind: 'rep', words };
+    const count = now.hold ? `${now.hold.paidSeconds} seconds` : String(now.reps);
+    const minutes = tellsMinutes(now) ? `. ${minutesEarned(now.reps, rateTenths)}` : '';
+    return { kind: 'rep', words: count + minutes };
   }
   if (kind === 'countdown') {
-    const ticked = entered || now.countdown !== before.countdown;
+    const ticked = kind !== before.status.kind || now.countdown !== before.countdown;
     return ticked ? { kind: 'tick', words: String(now.countdown) } : null;
   }
   if (isCounting(kind) && !isCounting(before.status.kind)) {
     return { kind: 'go', words: before.status.kind === 'countdown' ? 'Go' : 'Counting again' };
   }
-  if (kind === 'hint') return retitled ? { kind: 'advice', words: title } : null;
-  // A warning while counting stays on the screen: spoken, it would talk over the count.
-  if (kind === 'counting') return null;
-  if (retitled) {
-    const opening = kind === 'lost' ? "Can't see you" : title;
-    return { kind: kind === 'placing' ? 'advice' : 'alarm', words: `${opening}. ${line}` };
-  }
-  return line && line !== before.status.line ? { kind: 'advice', words: line } : null;
+  return null;
+}
+
+/** What the screen advises, as it is said aloud. */
+export function adviceCue({ status: { kind, title, line }, activity }: Scene): Cue | null {
+  if (kind === 'fault') return { kind: 'alarm', words: `${title}. ${line}` };
+  if (kind === 'lost') return { kind: 'alarm', words: `Can't see you. ${line}` };
+  if (kind === 'placing') return { kind: 'advice', words: `${title}. ${line}` };
+  if (kind === 'hint' || kind === 'warning') return { kind: 'advice', words: title };
+  // Sight that is only at risk is no reason to interrupt a rep or a hold that is being followed.
+  const atRisk = kind === 'counting' && activity !== 'working' && line;
+  return atRisk ? { kind: 'advice', words: atRisk } : null;
+}
+
+/** Once a hold has paid, its count is all that it needs. */
+export function holdNewsOf(hold: HoldProgress | null): HoldNews | null {
+  if (!hold || hold.phase === 'waiting') return null;
+  if (hold.phase !== 'holding') return hold.phase;
+  if (hold.paidSeconds > 0) return null;
+  return hold.secondsToPay > PLANK_SECONDS_PER_REP / 2 ? 'started' : 'halfway';
+}
+
+/** `breakUntold` is for a hold that began again before there was time to say that it had broken. */
+export function holdCue(news: HoldNews, { secondsToPay }: HoldProgress, breakUntold: boolean): Cue {
+  const toGo = `${formatCount(secondsToPay, 'second')} to go`;
+  const cues: Record<HoldNews, Cue> = {
+    started: { kind: 'go', words: `${breakUntold ? HOLD_BROKEN.title : 'Holding'}. ${toGo}` },
+    halfway: { kind: 'tick', words: toGo },
+    broken: {
+      kind: 'advice',
+      words: `${HOLD_BROKEN.title}. The ${PLANK_SECONDS_PER_REP} seconds start again`,
+    },
+    ended: { kind: 'aside', words: 'Hold ended' },
+  };
+  return cues[news];
 }

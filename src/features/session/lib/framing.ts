@@ -18,6 +18,9 @@ export interface Framing {
   missing: LimbJoint[];
   clarity: Clarity;
   fix: Fix | null;
+  /** True when the head is over the top edge. The model then misplaces the whole body. */
+  headCutOff: boolean;
+  upright: boolean;
 }
 
 const FAINT_CONFIDENCE = 0.35;
@@ -27,6 +30,8 @@ const MIN_POINTS = 2;
 // Shares of the picture. Hands and knees on the floor sit near its bottom edge all the time.
 const SIDE_MARGIN = 0.07;
 const END_MARGIN = 0.025;
+/** Rather than leave the head out, the model squeezes it in, with the shoulders this near the top. */
+const HEADROOM = 0.05;
 /** A user who was warned must get further in than this, or the warning would come and go. */
 const EXTRA_MARGIN_ONCE_WARNED = 0.025;
 /** A body that spans more than this cannot be moved clear of both edges. */
@@ -74,6 +79,10 @@ export function readFraming(frame: PoseFrame, joints: LimbJoint[], warned = fals
   const made = keypoints.filter(({ confidence }) => confidence >= FAINT_CONFIDENCE);
   if (made.length < MIN_POINTS) return null;
 
+  const headCutOff = keypoints.some(
+    ({ name, y }) => size && name.endsWith('shoulder') && y < size.height * HEADROOM
+  );
+
   function readSide(side: Side) {
     const points = joints.map((joint) => keypoints.find(({ name }) => name === `${side}_${joint}`));
     const confidences = points.map((point) => point?.confidence ?? 0);
@@ -82,6 +91,8 @@ export function readFraming(frame: PoseFrame, joints: LimbJoint[], warned = fals
       missing: joints.filter((_, at) => !(points[at] && isSeen(points[at], size))),
       clarity: clarityOf(confidences),
       fix: size ? findFix(placed, frame, size, warned) : null,
+      headCutOff,
+      upright: spanOf(keypoints.map(({ y }) => y)) > spanOf(keypoints.map(({ x }) => x)),
     };
     return { framing, weakest: Math.min(...confidences) };
   }

@@ -1,9 +1,11 @@
+import { readBody, sidesWith } from '@/features/counting/body/body';
 import { EXERCISE_RULES } from '@/features/counting/exercises';
 import type { PoseFrame } from '@/features/pose/types';
-import type { Exercise } from '@/shared/exercises';
+import { type Exercise, isHeld } from '@/shared/exercises';
 
 import type { SessionMachine, SessionState } from '../types';
 import { readFraming } from './framing';
+import { findPhoneFault, stopsCounting } from './phoneStance';
 import { createSight, STEADY_AFTER_MS } from './sight';
 import { createUser } from './user';
 
@@ -20,6 +22,7 @@ export function createSession(
   exercise: Exercise,
   firstState: 'placing' | 'active' = 'placing'
 ): SessionMachine {
+  const { joints, placementJoints } = EXERCISE_RULES[exercise];
   const user = createUser(exercise);
   let state: SessionState = firstState;
   let sight = createSight(0);
@@ -28,12 +31,6 @@ export function createSession(
   let lastFrameTs = -Infinity;
   let found: { at: number; reps: number } | null = null;
   let relapsed = false;
-
-  function isFoundAgain(frame: PoseFrame): boolean {
-    const doubted =
-      relapsed && readFraming(frame, EXERCISE_RULES[exercise].joints)?.clarity !== 'clear';
-    return sight.steadyForMs() >= (doubted ? TRUSTED_AGAIN_AFTER_MS : STEADY_AFTER_MS);
-  }
 
   function enter(next: SessionState): void {
     const { reps } = user.read();
@@ -54,6 +51,19 @@ export function createSession(
     if (waiting && clock - enteredAt >= GIVE_UP_AFTER_MS) enter('finished');
   }
 
+  /** Hands the frame to the counter where it may count. True when it shows the user. */
+  function seeUser(frame: PoseFrame): boolean {
+    const stopped = stopsCounting(findPhoneFault(frame), isHeld(exercise));
+    if (stopped) user.interrupt();
+    const seen = user.see(frame, state === 'active' && !stopped);
+    return seen && (state !== 'placing' || sidesWith(readBody(frame), placementJoints).length > 0);
+  }
+
+  function isFoundAgain(frame: PoseFrame): boolean {
+    const doubted = relapsed && readFraming(frame, joints)?.clarity !== 'clear';
+    return sight.steadyForMs() >= (doubted ? TRUSTED_AGAIN_AFTER_MS : STEADY_AFTER_MS);
+  }
+
   return {
     tick,
     see(frame, now) {
@@ -64,7 +74,7 @@ export function createSession(
       if (stale) return;
       lastFrameTs = frame.ts;
 
-      sight.note(user.see(frame, state === 'active'), clock);
+      sight.note(seeUser(frame), clock);
       if (state === 'placing' && sight.steadyForMs() >= PLACED_AFTER_MS) enter('countdown');
       if (state === 'lostSight' && isFoundAgain(frame)) enter('active');
       tick(now);
@@ -77,7 +87,8 @@ export function createSession(
       tick(now);
       sight = createSight(clock);
       user.forget();
-      enter('countdown');
+      // The camera has yet to open, and the user to walk back, so the countdown waits for both.
+      enter('placing');
     },
     finish: () => enter('finished'),
     view: () => ({

@@ -3,17 +3,36 @@ import type { LimbJoint } from '@/features/pose/types';
 import type { SessionView } from '../types';
 import type { CameraHealth } from './cameraWatch';
 import type { Cause, Guidance } from './guide';
-import { findingLine, LOST_SIGHT_BANNER, TROUBLE_WORDS, warningLine } from './wording';
+import type { HoldProgress } from './holdWatch';
+import { stopsCounting } from './phoneStance';
+import {
+  findingLine,
+  HOLD_BROKEN,
+  LOST_SIGHT_BANNER,
+  SLOW_DOWN,
+  TROUBLE_WORDS,
+  warningLine,
+} from './wording';
 
+/** 'hint' blames the user's form or pace for what does not count, and 'warning' the picture or phone. */
 export type StatusKind =
-  'stopped' | 'fault' | 'starting' | 'placing' | 'countdown' | 'lost' | 'hint' | 'counting';
+  | 'stopped'
+  | 'fault'
+  | 'starting'
+  | 'placing'
+  | 'countdown'
+  | 'lost'
+  | 'warning'
+  | 'hint'
+  | 'broken'
+  | 'counting';
 
 /** The one thing that the Session screen is telling the user. */
 export interface Status {
   kind: StatusKind;
   title: string;
   line: string | null;
-  /** What the line is about, when it is about the picture. */
+  /** What the words are about, when they are about the picture or the phone. */
   cause: Cause | null;
 }
 
@@ -21,40 +40,63 @@ interface Situation {
   view: Pick<SessionView, 'state' | 'hint'>;
   camera: Pick<CameraHealth, 'trouble' | 'starting'>;
   guidance: Guidance;
+  /** The joints to ask for. */
   joints: LimbJoint[];
+  /** Null for an exercise done in reps. */
+  hold: HoldProgress | null;
+  tooFast: boolean;
+}
+
+/** These make good form look bad, so correcting the user's form would not help. */
+const DISTORTING: (Cause | null)[] = ['dark', 'faint', 'upperBody', 'leaning', 'rolled'];
+
+function status(
+  kind: StatusKind,
+  title: string,
+  line: string | null = null,
+  cause: Cause | null = null
+): Status {
+  return { kind, title, line, cause };
+}
+
+function guided(kind: StatusKind, title: string, line: string | null, { cause }: Guidance): Status {
+  return status(kind, title, line, line ? cause : null);
+}
+
+/** Why nothing counts, if there is a reason, or else that all is well. */
+function chooseWhileActive({ view: { hint }, guidance, hold, tooFast }: Situation): Status {
+  const { cause } = guidance;
+  const warning = warningLine(guidance);
+  const blamed = stopsCounting(cause, hold !== null) || (hint && DISTORTING.includes(cause));
+  if (warning && blamed) return status('warning', warning, null, cause);
+  if (tooFast) return status('hint', SLOW_DOWN);
+  const broken = hold?.phase === 'broken';
+  if (hint)
+    return status('hint', hint, broken ? `${HOLD_BROKEN.title}. ${HOLD_BROKEN.line}` : null);
+  if (broken) return status('broken', HOLD_BROKEN.title, HOLD_BROKEN.line);
+  return guided('counting', hold?.phase === 'holding' ? 'Holding' : 'Counting', warning, guidance);
 }
 
 /** Ranks everything that could be said. A dead camera comes first: no step back would help it. */
-export function chooseStatus({ view, camera, guidance, joints }: Situation): Status {
-  const plain = (kind: StatusKind, title: string, line: string | null = null): Status => ({
-    kind,
-    title,
-    line,
-    cause: null,
-  });
-  const guided = (kind: StatusKind, title: string, line: string | null): Status => ({
-    ...plain(kind, title, line),
-    cause: line ? guidance.cause : null,
-  });
-
-  if (view.state === 'finished') return plain('stopped', 'Finished');
-  if (view.state === 'paused') return plain('stopped', 'Paused');
+export function chooseStatus(situation: Situation): Status {
+  const { view, camera, guidance, joints } = situation;
+  if (view.state === 'finished') return status('stopped', 'Finished');
+  if (view.state === 'paused') return status('stopped', 'Paused');
   if (camera.trouble) {
     const { title, line } = TROUBLE_WORDS[camera.trouble];
-    return plain('fault', title, line);
+    return status('fault', title, line);
   }
-  if (view.state === 'countdown') return guided('countdown', 'Get ready', warningLine(guidance));
-  if (camera.starting) return plain('starting', 'Starting the camera');
+  if (camera.starting) return status('starting', 'Starting the camera');
   if (view.state === 'placing') {
-    return guided('placing', 'Get into view', findingLine(guidance, joints));
+    return guided('placing', 'Get into view', findingLine(guidance, joints), guidance);
+  }
+  if (view.state === 'countdown') {
+    return guided('countdown', 'Get ready', warningLine(guidance), guidance);
   }
   if (view.state === 'lostSight') {
-    return guided('lost', LOST_SIGHT_BANNER, findingLine(guidance, joints));
+    return guided('lost', LOST_SIGHT_BANNER, findingLine(guidance, joints), guidance);
   }
-  // Joints that shake in poor light look like bad form, and only more light would help.
-  const poorlyLit = guidance.cause === 'dark' || guidance.cause === 'faint';
-  if (view.hint && !poorlyLit) return plain('hint', view.hint);
-  return guided('counting', 'Counting', warningLine(guidance));
+  return chooseWhileActive(situation);
 }
 
 /** A piece of advice on the screen, as the video tool lists it. */
@@ -66,11 +108,12 @@ export interface Notice {
 
 /** Null for plain progress, such as "Counting" or a hold's seconds. */
 export function noticeOf({ kind, title, line }: Status): Notice | null {
-  if (kind === 'hint') return { words: title, kind };
+  if (kind === 'hint' || kind === 'warning') return { words: title, kind };
   if (kind === 'lost') return { words: line ?? title, kind };
   return kind === 'counting' && line ? { words: line, kind: 'warning' } : null;
 }
 
+/** True while the session is active and its camera sound. */
 export function isCounting(kind: StatusKind): boolean {
-  return kind === 'counting' || kind === 'hint';
+  return kind === 'counting' || kind === 'broken' || kind === 'hint' || kind === 'warning';
 }

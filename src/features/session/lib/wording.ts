@@ -1,9 +1,15 @@
 import type { LimbJoint } from '@/features/pose/types';
+import { PLANK_SECONDS_PER_REP } from '@/shared/exercises';
 
 import type { CameraTrouble } from './cameraWatch';
 import type { Cause, Guidance } from './guide';
 
 export const LOST_SIGHT_BANNER = "Step back — we can't see you";
+export const SLOW_DOWN = 'Slow down';
+export const HOLD_BROKEN = {
+  title: 'Hold broken',
+  line: `The ${PLANK_SECONDS_PER_REP} s start again`,
+};
 
 export const TROUBLE_WORDS: Record<CameraTrouble, { title: string; line: string }> = {
   stalled: { title: 'The camera froze', line: 'Restarting it now' },
@@ -21,6 +27,11 @@ const REMEDIES: Record<Exclude<Cause, 'hidden'>, string> = {
   sideways: 'Turn the phone sideways',
   back: 'Too close. Move back',
   closer: 'Too far. Come closer',
+  standing: 'Get down on the floor',
+  upperBody: 'Show your whole body',
+  handled: 'Keep the phone still',
+  leaning: 'Stand the phone up more',
+  rolled: 'Set the phone level',
   dark: 'Too dark. Add light',
   faint: 'Hard to see. Add light',
 };
@@ -41,9 +52,12 @@ function listJoints(joints: LimbJoint[]): string {
 export function findingLine({ cause, missing }: Guidance, needed: LimbJoint[]): string {
   const partly = missing.length > 0 && missing.length < needed.length;
   const outOfView = partly && `${capitalise(listJoints(missing))} out of view`;
-  if (cause === null) return `Show your ${listJoints(needed)}`;
-  if (cause === 'hidden') return outOfView || `Show your ${listJoints(needed)}`;
-  const cutOff = outOfView && (cause === 'tiltUp' || cause === 'tiltDown');
+  // The model finds a body by its head and shoulders, whichever joints the exercise needs.
+  const showYourself = needed.includes('knee') ? REMEDIES.upperBody : 'Show your head and arms';
+  if (cause === null) return showYourself;
+  if (cause === 'hidden') return outOfView || showYourself;
+  // Any longer, and the line could not be read from across the room.
+  const cutOff = outOfView && missing.length === 1 && (cause === 'tiltUp' || cause === 'tiltDown');
   return cutOff ? `${outOfView}. ${REMEDIES[cause]}` : REMEDIES[cause];
 }
 

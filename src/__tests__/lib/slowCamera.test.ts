@@ -1,0 +1,51 @@
+import { hold, pose, pushup, squat, stand } from '@/features/pose/scripted/moves';
+import { perform } from '@/features/pose/scripted/perform';
+import { onHands } from '@/features/pose/scripted/postures';
+
+import { coachFrames, FILMING, spokenIn } from '../support/coaching';
+import { fidget } from '../support/otherMoves';
+import { paced } from '../support/paced';
+
+const READY_MS = 8000;
+const onStraightArms = pose(onHands({ elbow: 170 }), READY_MS);
+
+const play = (exercise, script, fps) =>
+  coachFrames(exercise, paced(perform(script, { ...FILMING[exercise], fps })));
+const slowDownsIn = (scenes) => scenes.filter(({ status }) => status.title === 'Slow down');
+
+test.each([4, 3, 2])(
+  '20 pushups of 0.7 s at %s frames a second all count, or are told to slow down',
+  (fps) => {
+    const scenes = play('pushup', [onStraightArms, pushup({ reps: 20, ms: 700 }), hold(600)], fps);
+    const told = spokenIn(scenes).filter((words) => words === 'Slow down');
+    expect(scenes.at(-1).reps === 20 || told.length >= 2).toBe(true);
+  }
+);
+
+test('the advice stays up through the set, and goes with the first slow reps', () => {
+  const fast = pushup({ reps: 12, ms: 700 });
+  const scenes = play('pushup', [onStraightArms, fast, pushup({ reps: 3, ms: 2400 })], 3);
+  const shown = slowDownsIn(scenes);
+  expect(shown[0].at).toBeLessThan(READY_MS + 3000);
+  expect(scenes.indexOf(shown.at(-1)) - scenes.indexOf(shown[0]) + 1).toBe(shown.length);
+  expect(shown.at(-1).at).toBeLessThan(READY_MS + 12 * 700 + 4800);
+});
+
+test.each([
+  ['fast reps that all count', 'pushup', [onStraightArms, pushup({ reps: 20, ms: 700 })], 6],
+  ['slow reps on a slow phone', 'squat', [stand(READY_MS), squat({ reps: 5, ms: 3500 })], 2],
+  ['shallow reps', 'pushup', [onStraightArms, pushup({ reps: 8, ms: 800, bottom: 122 })], 30],
+  ['fidgeting', 'squat', fidget(60_000), 2],
+])('%s are not told to slow down', (_name, exercise, script, fps) => {
+  expect(slowDownsIn(play(exercise, script, fps))).toEqual([]);
+});
+
+test('nor is a skeleton that jumps up and down from frame to frame', () => {
+  const frames = perform(stand(15_000), FILMING.squat).map((frame, index) => ({
+    ...frame,
+    keypoints: frame.keypoints.map((point) =>
+      point.name.endsWith('shoulder') ? { ...point, y: point.y + (index % 2) * 15 } : point
+    ),
+  }));
+  expect(slowDownsIn(coachFrames('squat', frames))).toEqual([]);
+});

@@ -1,0 +1,42 @@
+import type { Reading } from '@/features/counting/types';
+import { PLANK_SECONDS_PER_REP } from '@/shared/exercises';
+
+/** Where a held exercise stands. */
+export interface HoldProgress {
+  /** 'broken' and 'ended' pass after a few seconds. A broken hold lost time that was not yet paid. */
+  phase: 'waiting' | 'holding' | 'broken' | 'ended';
+  /** The paid seconds of this hold. */
+  paidSeconds: number;
+  secondsToPay: number;
+}
+
+/** A body passes through the position on its way down or up, which is no hold to announce. */
+const STARTED_AFTER_MS = 500;
+/** Someone who stops on hearing the count takes about this long to come down. */
+const MIN_LOST_SECONDS = 3;
+const SHOW_END_MS = 4000;
+
+/** Turns a hold's readings into what the user must be told: its start, its next pay and its end. */
+export function createHoldWatch(): (reading: Reading, now: number) => HoldProgress {
+  let hold: { startedAt: number; repsBefore: number; unpaidSeconds: number } | null = null;
+  let end: { at: number; phase: 'broken' | 'ended' } | null = null;
+  let holding = false;
+
+  return ({ activity, progress, reps }, now) => {
+    if (activity === 'working') {
+      hold ??= { startedAt: now, repsBefore: reps, unpaidSeconds: 0 };
+      hold.unpaidSeconds = progress * PLANK_SECONDS_PER_REP;
+    } else if (hold) {
+      const finished = reps > hold.repsBefore && hold.unpaidSeconds < MIN_LOST_SECONDS;
+      if (holding) end = { at: now, phase: finished ? 'ended' : 'broken' };
+      hold = null;
+    }
+    holding = hold !== null && now - hold.startedAt >= STARTED_AFTER_MS;
+    const idle = end && now - end.at < SHOW_END_MS ? end.phase : 'waiting';
+    return {
+      phase: holding ? 'holding' : idle,
+      paidSeconds: (reps - (hold?.repsBefore ?? reps)) * PLANK_SECONDS_PER_REP,
+      secondsToPay: Math.ceil(PLANK_SECONDS_PER_REP - (hold?.unpaidSeconds ?? 0)),
+    };
+  };
+}
