@@ -53,6 +53,12 @@ describe('the Exercise Picker', () => {
     ['1.0 min / rep', '2.5 min / rep', '0.5 min / 10 s'].forEach(expectText);
   });
 
+  test("gives the plank's rule", async () => {
+    seedOnboarded();
+    await launchApp('/earn');
+    expectText(/A break restarts the 10 s/);
+  });
+
   test('explains the camera before asking for it, and then starts the session', async () => {
     fakeCamera.permission = 'undetermined';
     await openSession('Squats');
@@ -121,6 +127,18 @@ describe('the Session screen', () => {
     expectShown('Reps: 0');
   });
 
+  test('shows a hold starting, the time until it pays, and its break', async () => {
+    const filming = { orientation: 'landscape', fps: 8 };
+    await openSession('Plank');
+    await fakeCamera.play(plank(9000), filming);
+    expectText('Holding');
+    expectText('Pays in 7 s');
+    await fakeCamera.play(plank(1500, { hipAngle: 130 }), filming);
+    expectText(/The 10 s start again/);
+    expectText('Hold for 10 s');
+    expectShown('Earned: 0.0 min');
+  });
+
   test('renders nothing for the frames of a rep, and the new count with the frame that ends it', async () => {
     await startSquats();
     await doSquats(1);
@@ -141,7 +159,7 @@ describe('the Session screen', () => {
     for (let rep = 1; rep <= 10; rep++) {
       await fakeCamera.play([squat({ ms: 700, depth: 0.6 }), stand(70)]);
       expectShown(`Reps: ${rep}`);
-      expect(fakeSpeech.speaking).toBe(String(rep));
+      expect(fakeSpeech.speaking).toBe(rep < 10 ? String(rep) : '10. 10 minutes earned');
     }
     await tap('Finish');
     expect(fakeSpeech.speaking).toBeNull();
@@ -188,11 +206,16 @@ describe('the Session screen', () => {
     await pass(2 * GIVE_UP_AFTER_MS);
 
     await setAppState('active');
+    fakeSpeech.wipe();
+    await pass(2000);
+    expectText('Starting the camera');
+    await fakeCamera.play(stand(800));
     expectShown('Starting in 5');
     expectText('Your reps are safe');
     await doSquats(2);
     await fakeCamera.play(stand(3500));
     expectShown('Reps: 2');
+    expect(fakeSpeech.said).toEqual(['5', '4', '3', '2', '1', 'Go']);
     await doSquats(1);
     expectShown('Reps: 3');
     expect(fakeCamera.mounts).toBe(1);

@@ -31,15 +31,13 @@ interface Props {
 export function CameraExplainer({ exercise, denied, onAllow }: Props) {
   return (
     <Screen
+      // A refusal is at the top, and the screen may have been scrolled down to its button.
+      key={String(denied)}
       title="Camera"
       onBack={goBack}
       footer={
         <>
-          {denied ? (
-            <CameraOffNotice />
-          ) : (
-            <Button label="Allow camera" icon="camera" onPress={onAllow} />
-          )}
+          {!denied && <Button label="Allow camera" icon="camera" onPress={onAllow} />}
           {DemoPoseSource && (
             <Button
               label="No webcam? Watch a demo"
@@ -50,6 +48,7 @@ export function CameraExplainer({ exercise, denied, onAllow }: Props) {
         </>
       }
     >
+      {denied && <CameraOffNotice />}
       <Card style={styles.drawing}>
         <SetupDrawing exercise={exercise} width={DRAWING_WIDTH} />
       </Card>

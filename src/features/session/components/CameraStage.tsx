@@ -5,7 +5,6 @@ import { type SkeletonHandle, SkeletonOverlay } from '@/features/pose/components
 import type { PoseFrame, PoseSource } from '@/features/pose/types';
 
 import { useScene } from '../hooks/useScene';
-import { useSessionLayout } from '../hooks/useSessionLayout';
 import type { LiveSession } from '../liveSession';
 
 interface Props {
@@ -16,14 +15,10 @@ interface Props {
 /** The picture and its skeleton. Frames go past React, straight to the session and the overlay. */
 export function CameraStage({ session, Source }: Props) {
   const skeleton = useRef<SkeletonHandle>(null);
-  const { landscape, panelWidth, padding } = useSessionLayout();
   const active = useScene(session, ({ status }) => status.kind !== 'stopped');
   const lost = useScene(session, ({ status }) => status.kind === 'lost');
   const restarts = useScene(session, ({ camera }) => camera.restarts);
   const live = useScene(session, ({ camera }) => camera.live);
-
-  // A body on the floor fills the width of a landscape picture, so the panel must not cover it.
-  const right = landscape ? panelWidth + padding.paddingRight : 0;
 
   const onFrame = useCallback(
     (frame: PoseFrame) => {
@@ -39,7 +34,7 @@ export function CameraStage({ session, Source }: Props) {
   }, [live]);
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, { right }]}>
+    <View aria-hidden style={StyleSheet.absoluteFill} testID="camera-stage">
       <Source
         key={restarts}
         active={active}

@@ -6,41 +6,31 @@ import { radius, space } from '@/theme/spacing';
 import { useColors } from '@/theme/useColors';
 
 import { useScene } from '../hooks/useScene';
-import { useSessionLayout } from '../hooks/useSessionLayout';
-import { SETUPS } from '../lib/setups';
+import { useSessionSizes } from '../hooks/useSessionSizes';
 import { capitalise } from '../lib/wording';
 import type { LiveSession } from '../liveSession';
+import { ExerciseFigure } from './ExerciseFigure';
 import { FarText } from './FarText';
-import { SetupDrawing } from './SetupDrawing';
 
-const DRAWING_WIDTH = 280;
-/** Any larger, and the words would hide the picture that they are about. */
-const MAX_TEXT_SCALE = 1.4;
+interface Props {
+  session: LiveSession;
+  figureWidth: number;
+}
 
-/** Where to put the phone and how to stand, with a tick for each needed joint that is in view. */
-export function FramingGuide({ session }: { session: LiveSession }) {
+/** A frame to stand in, a faint figure to match, and a tick for each needed joint that is in view. */
+export function FramingGuide({ session, figureWidth }: Props) {
   const { exercise } = session;
   const colors = useColors();
-  const { scale, panelWidth } = useSessionLayout();
+  const { scale } = useSessionSizes();
   const missing = useScene(session, (scene) => scene.missing);
-  const { distance, placement } = SETUPS[exercise];
   return (
-    <View style={styles.guide}>
-      <SetupDrawing
-        exercise={exercise}
-        width={Math.min(DRAWING_WIDTH * scale, panelWidth - 2 * space.md)}
-      />
-      <FarText
-        size={17}
-        variant="strong"
-        centered
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        aria-label={`${placement} Keep ${distance} away.`}
-      >
-        {placement}
-      </FarText>
+    <>
+      <View style={[styles.frame, { borderColor: colors.text }]} />
+      <View style={styles.ghost} needsOffscreenAlphaCompositing>
+        <ExerciseFigure exercise={exercise} width={figureWidth} tone="text" />
+      </View>
       <View style={styles.joints}>
-        {EXERCISE_RULES[exercise].joints.map((joint) => {
+        {EXERCISE_RULES[exercise].placementJoints.map((joint) => {
           const name = `${capitalise(joint)}s`;
           const seen = !missing.includes(joint);
           const ink = seen ? 'onAccent' : 'text';
@@ -51,26 +41,42 @@ export function FramingGuide({ session }: { session: LiveSession }) {
               aria-label={`${name}: ${seen ? 'in view' : 'out of view'}`}
               style={[styles.joint, { backgroundColor: seen ? colors.accent : colors.raised }]}
             >
-              <Icon name={seen ? 'check-bold' : 'eye-off-outline'} size={18 * scale} tone={ink} />
-              <FarText size={15} tone={ink}>
+              <Icon name={seen ? 'check-bold' : 'eye-off-outline'} size={16 * scale} tone={ink} />
+              <FarText size={14} tone={ink}>
                 {name}
               </FarText>
             </View>
           );
         })}
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  guide: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
-  joints: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
+  frame: {
+    position: 'absolute',
+    width: '84%',
+    height: '84%',
+    borderWidth: 3,
+    borderStyle: 'dashed',
+    borderRadius: radius.card,
+  },
+  ghost: { opacity: 0.35 },
+  joints: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
   joint: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    padding: space.sm,
+    padding: space.xs,
     borderRadius: radius.control,
   },
 });

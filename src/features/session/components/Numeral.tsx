@@ -1,6 +1,9 @@
 import { Text } from '@/shared/ui/Text';
 import type { Tone } from '@/theme/colors';
 
+/** Digits leave this much of their line blank, above and below. A shorter line would clip them. */
+const BLANK_SHARE = 0.1;
+
 interface Props {
   value: number;
   size: number;
@@ -14,7 +17,7 @@ export function Numeral({ value, size, tone }: Props) {
       variant="hero"
       tone={tone}
       allowFontScaling={false}
-      style={{ fontSize: size, lineHeight: size }}
+      style={{ fontSize: size, lineHeight: size, marginVertical: -size * BLANK_SHARE }}
     >
       {value}
     </Text>

@@ -7,10 +7,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { isHeld } from '@/shared/exercises';
 import { radius } from '@/theme/spacing';
 import { useColors } from '@/theme/useColors';
 
-import { useSessionLayout } from '../hooks/useSessionLayout';
+import { useSessionSizes } from '../hooks/useSessionSizes';
 import type { LiveSession } from '../liveSession';
 
 // About the time between two frames: a plank gets far fewer than a rep does.
@@ -21,8 +22,8 @@ const NEW_REP_FALL = 0.4;
 /** How far through the rep the user is. It follows each frame without a render. */
 export function RepMeter({ session }: { session: LiveSession }) {
   const colors = useColors();
-  const { scale } = useSessionLayout();
-  const isHold = session.exercise === 'plank';
+  const { scale } = useSessionSizes();
+  const isHold = isHeld(session.exercise);
   const filled = useSharedValue(0);
 
   useEffect(
@@ -54,6 +55,6 @@ export function RepMeter({ session }: { session: LiveSession }) {
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radius.round, overflow: 'hidden', alignItems: 'center' },
+  track: { flex: 1, borderRadius: radius.round, overflow: 'hidden', alignItems: 'center' },
   deepEnough: { width: 6, height: '100%' },
 });

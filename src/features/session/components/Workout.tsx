@@ -11,8 +11,7 @@ import { FixedColors } from '@/theme/useColors';
 import { useLiveSession } from '../hooks/useLiveSession';
 import { useScene } from '../hooks/useScene';
 import type { LiveSession } from '../liveSession';
-import { CameraStage } from './CameraStage';
-import { SessionOverlay } from './SessionOverlay';
+import { SessionLayout } from './SessionLayout';
 
 const GROUND = { flex: 1, backgroundColor: darkColors.background };
 // A phone that is being propped up gets brushed along its edge, which must not end the session.
@@ -48,8 +47,7 @@ export function Workout({ exercise, Source }: { exercise: Exercise; Source: Pose
         {session && (
           <>
             <WhileRunning session={session} />
-            <CameraStage session={session} Source={Source} />
-            <SessionOverlay session={session} />
+            <SessionLayout session={session} Source={Source} />
             <TapGuard />
           </>
         )}
