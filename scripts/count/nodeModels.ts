@@ -5,8 +5,8 @@ import { dirname, join } from 'node:path';
 import { loadLiteRt } from '@litertjs/core';
 
 import { compileModels } from '@/features/pose/lib/liteRtModels';
-import type { ModelName } from '@/features/pose/lib/tracker';
-import type { RunModel } from '@/features/pose/lib/trackPicture';
+import type { ModelName } from '@/features/pose/lib/look';
+import type { RunModel } from '@/features/pose/lib/shot';
 
 const ROOT = join(__dirname, '../..');
 

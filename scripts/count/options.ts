@@ -10,7 +10,7 @@ Counts squats, pushups and plank seconds in each video, as the app would.
 
   --json       print one JSON line per video
   --fps N      examine at most N frames a second, ${FPS_RANGE.lowest} to ${FPS_RANGE.highest} (default ${MAX_FPS})
-  --cache DIR  keep keypoints in DIR between runs`;
+  --cache DIR  keep what the models found in DIR between runs`;
 
 export interface Options {
   videos: string[];

@@ -4,8 +4,8 @@ import { stat } from 'node:fs/promises';
 import { loadNodeModels } from './nodeModels';
 import { playSessions } from './playSessions';
 import type { Tallies } from './sessionLog';
-import { cachedMoments } from './poseCache';
-import { trackVideo } from './trackVideo';
+import { cachedShots } from './shotCache';
+import { videoShots } from './videoShots';
 
 export interface Job {
   path: string;
@@ -17,6 +17,8 @@ export type Outcome = { tallies: Tallies } | { error: string };
 
 export type WorkerMessage = Outcome | 'second played';
 
+const CAMERA_FPS = 30;
+
 const models = loadNodeModels();
 const tell = (message: WorkerMessage) => process.send?.(message);
 
@@ -26,10 +28,10 @@ async function count({ path, fps, cache }: Job): Promise<Tallies> {
   if (file.isDirectory()) throw new Error('it is a folder. Name the videos in it');
   if (file.size === 0) throw new Error('it is empty');
 
-  const run = await models;
-  const track = () => trackVideo(path, fps, run);
+  const cameraFps = Math.max(CAMERA_FPS, fps);
+  const live = videoShots(path, cameraFps, await models);
   let secondsPlayed = 0;
-  return playSessions(cache ? cachedMoments(cache, path, fps, track) : track(), (ts) => {
+  return playSessions(cache ? cachedShots(cache, path, cameraFps, live) : live, fps, (ts) => {
     if (ts < (secondsPlayed + 1) * 1000) return;
     secondsPlayed++;
     tell('second played');

@@ -1,14 +1,9 @@
 import * as fc from 'fast-check';
 
+import { createBelief, updateBelief } from '@/features/pose/lib/belief';
 import { jointConfidence } from '@/features/pose/lib/confidence';
 import { createModelInput, fillModelInput } from '@/features/pose/lib/modelInput';
-import { unpackPose } from '@/features/pose/lib/packedPose';
 import { regionToPicture } from '@/features/pose/lib/region';
-import { createTrack, followSighting } from '@/features/pose/lib/track';
-import { createTracker } from '@/features/pose/lib/tracker';
-import { trackPicture } from '@/features/pose/lib/trackPicture';
-
-import { blankPicture, DOT_MODELS, DOTS, drawBody, turnedClockwise } from '../support/dottedBody';
 
 test('a region is sampled from the right pixels, with black outside the picture', () => {
   const [width, height, side] = [40, 30, 16];
@@ -44,60 +39,17 @@ test('a region is sampled from the right pixels, with black outside the picture'
   );
 });
 
-describe('the tracker', () => {
-  async function track(pictures) {
-    const tracker = createTracker(15);
-    const frames = [];
-    for (const [index, picture] of pictures.entries()) {
-      const calls = [];
-      const run = async (model, input) => {
-        calls.push(model);
-        return DOT_MODELS[model].run([input]).map((buffer) => new Float32Array(buffer));
-      };
-      const pose = unpackPose(await trackPicture(tracker, picture, index * 100, run));
-      frames.push({ ...pose, calls });
-    }
-    return frames;
-  }
-  const body = drawBody(480, 480);
-
-  test('runs the detector once, and then follows a level body with one call a frame', async () => {
-    const level = turnedClockwise(body, 90);
-    const frames = await track([level, level, level]);
-    expect(frames.map(({ calls }) => calls)).toEqual([
-      ['detector', 'landmarks'],
-      ['landmarks'],
-      ['landmarks'],
-    ]);
-    const knee = frames[2].keypoints.find(({ name }) => name === 'left_knee');
-    expect(Math.hypot(knee.x - (480 - DOTS[25][1]), knee.y - DOTS[25][0])).toBeLessThan(6);
-  });
-
-  test("turns the 3D pose back from the crop's axes to the picture's", async () => {
-    const [{ keypoints }] = await track([turnedClockwise(body, 90)]);
-    const [nose, ankle] = [keypoints[0], keypoints[12]];
-    const direction = (from, to) => Math.atan2(to.y - from.y, to.x - from.x);
-    expect(direction(ankle.world, nose.world)).toBeCloseTo(direction(ankle, nose), 1);
-  });
-
-  test('reports an empty picture, and finds a body that comes back without the detector', async () => {
-    const frames = await track([body, blankPicture(480, 480), body]);
-    expect(frames.map(({ keypoints }) => keypoints.length)).toEqual([13, 0, 13]);
-    expect(frames[2].calls).toEqual(['landmarks']);
-  });
-});
-
 describe('belief in a body', () => {
   function believed(evidences, angle = 0) {
-    const track = createTrack();
+    const belief = createBelief();
     return evidences.map((evidence, index) => {
       const sighting = {
         landmarks: ['a joint'],
         evidence,
-        examined: track.region,
+        examined: belief.region,
         region: { angle },
       };
-      return followSighting(track, sighting, index * 100).length > 0;
+      return updateBelief(belief, sighting, index * 100).length > 0;
     });
   }
 

@@ -3,7 +3,14 @@ import { Platform } from 'react-native';
 
 import { onPreview } from '@/features/pose/lib/letterbox';
 
-import { blankPicture, DOTS, drawBody, mirrored, turnedClockwise } from '../support/dottedBody';
+import {
+  blankPicture,
+  DOTS,
+  drawBody,
+  drawPeople,
+  mirrored,
+  turnedClockwise,
+} from '../support/dottedBody';
 import { phone } from '../support/fakePhoneCamera';
 import { createWorkletRuntime } from '../support/workletRuntime';
 
@@ -27,12 +34,13 @@ const runtime = createWorkletRuntime({ now: () => phone.nowMs });
 const PORTRAIT_BODY = drawBody(480, 640);
 const LANDSCAPE_BODY = drawBody(640, 480);
 
-async function mountSource() {
+async function mountSource(attention = () => ({ userAt: null, searching: false })) {
   const [frames, faults] = [[], []];
   const source = (active) => (
     <CameraPoseSource
       active={active}
       exercise="squat"
+      attention={attention}
       onFrame={(frame) => frames.push(frame)}
       onFault={(fault) => faults.push(fault)}
     />
@@ -184,9 +192,33 @@ describe('under the rotation lock', () => {
 test('an empty room gives empty poses, four or five times a second', async () => {
   const { frames, send } = await mountSource();
   const room = blankPicture(120, 160);
-  for (let frame = 0; frame < 60; frame++) send(room, (frame * 1000) / 30);
+  for (let frame = 0; frame < 120; frame++) send(room, (frame * 1000) / 30);
   expect(frames.map(({ keypoints }) => keypoints.length)).toEqual(frames.map(() => 0));
-  expect([8, 9, 10]).toContain(frames.length);
+  expect([8, 9]).toContain(frames.filter(({ ts }) => ts >= 2000).length);
+});
+
+test('a still body gives a pose for every frame, and runs the model once a second', async () => {
+  const { frames, send } = await mountSource();
+  for (let ts = 0; ts < 2000; ts += 200) send(PORTRAIT_BODY, ts);
+  phone.modelRuns = 0;
+  for (let ts = 2000; ts < 4000; ts += 100) send(PORTRAIT_BODY, ts);
+  expect([frames.length, phone.modelRuns]).toEqual([30, 2]);
+  expectOnReflection({ ...frames.at(-1), previewFlipped: true }, PORTRAIT_BODY);
+});
+
+test("the session's attention reaches the camera's thread, and the people found come back", async () => {
+  let attention = { userAt: null, searching: true };
+  const { frames, faults, send } = await mountSource(() => attention);
+  const two = drawPeople(640, 480, [0, 280]);
+  const noses = ({ keypoints, others }) =>
+    [keypoints, ...others].map(([{ x }]) => Math.round(x / 100));
+  send(two, 0);
+  expect(noses(frames[0])).toEqual([2, 3]);
+
+  attention = { userAt: { x: 320, y: 150 }, searching: false };
+  send(two, 100);
+  send(two, 200);
+  expect([faults, noses(frames[2])]).toEqual([[], [3]]);
 });
 
 test('frames that waited behind a slow model are dropped', async () => {

@@ -39,17 +39,22 @@ function redraw({ pixels }, width, height, sourceOf) {
   return drawn;
 }
 
-export function drawBody(width, height) {
+/** One body for each shift to the right. Its number is in the blue of its dots. */
+export function drawPeople(width, height, shifts) {
   const picture = blankPicture(width, height);
-  for (const [index, [x, y]] of Object.entries(DOTS)) {
-    for (let row = y - DOT_RADIUS; row < y + DOT_RADIUS; row++) {
-      for (let column = x - DOT_RADIUS; column < x + DOT_RADIUS; column++) {
-        picture.pixels[row * width + column] = 255 | ((Number(index) * GREEN_STEP) << 8);
+  shifts.forEach((shift, person) => {
+    for (const [index, [x, y]] of Object.entries(DOTS)) {
+      const colour = 255 | ((Number(index) * GREEN_STEP) << 8) | (person << 16);
+      for (let row = y - DOT_RADIUS; row < y + DOT_RADIUS; row++) {
+        const middle = row * width + x + shift;
+        picture.pixels.fill(colour, middle - DOT_RADIUS, middle + DOT_RADIUS);
       }
     }
-  }
+  });
   return picture;
 }
+
+export const drawBody = (width, height) => drawPeople(width, height, [0]);
 
 export function mirrored(picture) {
   const { width, height } = picture;
@@ -68,18 +73,28 @@ export function scaledTo(picture, { width, height }) {
   return redraw(picture, width, height, (x, y) => nearest(y) * picture.width + nearest(x));
 }
 
-/** The centre of each dot in a model's input. */
+/** The centre of each dot of one person in a model's input: the one whose hips are most central. */
 function findDots(buffer, side) {
-  const bytes = new Uint8Array(buffer);
-  if (bytes.length !== side * side * 4) throw new Error('The input has the wrong size.');
+  const pixels = new Int32Array(buffer);
+  if (pixels.length !== side * side) throw new Error('The input has the wrong size.');
   const sums = new Map();
-  for (let at = 0; at < side * side; at++) {
-    if (bytes[at * 4] !== 255) continue;
-    const index = bytes[at * 4 + 1] / GREEN_STEP;
-    const [x, y, count] = sums.get(index) ?? [0, 0, 0];
-    sums.set(index, [x + (at % side) + 0.5, y + Math.floor(at / side) + 0.5, count + 1]);
+  for (let at = 0; at < pixels.length; at++) {
+    if ((pixels[at] & 255) !== 255) continue;
+    const [x, y, count] = sums.get(pixels[at]) ?? [0, 0, 0];
+    sums.set(pixels[at], [x + (at % side) + 0.5, y + Math.floor(at / side) + 0.5, count + 1]);
   }
-  return new Map([...sums].map(([index, [x, y, count]]) => [index, [x / count, y / count]]));
+  const dots = [...sums].map(([colour, [x, y, count]]) => ({
+    person: colour >> 16,
+    index: ((colour >> 8) & 255) / GREEN_STEP,
+    place: [x / count, y / count],
+  }));
+  const offCentre = ({ place: [x, y] }) => Math.hypot(x - side / 2, y - side / 2);
+  const [hips] = dots
+    .filter(({ index }) => index === HIPS)
+    .sort((a, b) => offCentre(a) - offCentre(b));
+  return new Map(
+    dots.filter(({ person }) => person === hips?.person).map(({ index, place }) => [index, place])
+  );
 }
 
 function detect([input]) {

@@ -51,7 +51,7 @@ const createRunOnJS = (callback) =>
   fromNative((...args) => callback(...JSON.parse(JSON.stringify(args))));
 
 export const workletsCore = {
-  Worklets: { createRunOnJS },
+  Worklets: { createRunOnJS, createSharedValue: (value) => fromNative({ value }) },
   useRunOnJS: (callback) => require('react').useState(() => createRunOnJS(callback))[0],
 };
 

@@ -1,11 +1,26 @@
+import { createNeed, mayRepeat, noteSkeleton, wantedFps } from '@/features/pose/lib/need';
 import { createPacer, isFrameDue, scheduleNextFrame } from '@/features/pose/lib/pacing';
+import { HIPS, KNEES, shiftBetween, SHOULDERS } from '@/features/pose/lib/skeleton';
 
-/** The frames of a camera that the app's pacing examines. */
+/** Scripted frames have no picture. This much of the body's size stands in for a change in it. */
+const VISIBLE_SHIFT = 0.02;
+
+/**
+ * What the app's pacing makes of a camera's frames. Some are dropped, and some repeat the last pose
+ * in place of running the model: those are marked `repeated`.
+ */
 export function paced(frames, maxFps = 15) {
   const pacer = createPacer(maxFps);
-  return frames.filter(({ ts, keypoints }) => {
-    const due = isFrameDue(pacer, ts);
-    if (due) scheduleNextFrame(pacer, ts, keypoints);
-    return due;
+  const need = createNeed();
+  return frames.flatMap((frame) => {
+    const { ts, keypoints } = frame;
+    if (!isFrameDue(pacer, ts)) return [];
+    const repeated =
+      mayRepeat(need, ts) &&
+      keypoints.length > 0 &&
+      shiftBetween(need.skeleton, keypoints, [SHOULDERS, HIPS, KNEES]) < VISIBLE_SHIFT;
+    if (!repeated) noteSkeleton(need, ts, keypoints);
+    scheduleNextFrame(pacer, ts, wantedFps(need, ts));
+    return [{ ...frame, keypoints: need.skeleton, repeated }];
   });
 }

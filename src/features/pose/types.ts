@@ -40,6 +40,8 @@ export interface Tilt {
 export interface PoseFrame {
   /** Empty when the picture holds no body. */
   keypoints: Keypoint[];
+  /** Anyone else who was found, while the session is searching. */
+  others?: Keypoint[][];
   /** When the picture was taken, in milliseconds on the source's own clock. */
   ts: number;
   /** The picture's size, in the keypoints' units. */
@@ -58,10 +60,12 @@ export interface PoseFrame {
 
 export type SourceFault = 'permission' | 'camera' | 'interrupted' | 'model';
 
-/** What the session thinks of the person whom the source follows. */
+/** Whom the session wants a source to follow. */
 export interface Attention {
-  /** False asks the source to look for someone else. */
-  wanted: boolean;
+  /** Where the user was last seen. The person nearest to it comes first in a frame. */
+  userAt: Point | null;
+  /** True asks for the other people in the picture too. */
+  searching: boolean;
 }
 
 export interface PoseSourceProps {

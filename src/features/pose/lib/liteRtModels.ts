@@ -1,7 +1,7 @@
 import { type CompiledModel, loadAndCompile, Tensor } from '@litertjs/core';
 
-import type { ModelName } from './tracker';
-import type { RunModel } from './trackPicture';
+import type { ModelName } from './look';
+import type { RunModel } from './shot';
 
 async function runCompiled(model: CompiledModel, input: ArrayBuffer): Promise<Float32Array[]> {
   const tensor = new Tensor(new Uint8Array(input), model.getInputDetails()[0].shape);

@@ -1,97 +1,135 @@
-import { DETECTOR_SIDE, readDetection } from './detection';
-import { LANDMARKS_SIDE, readSighting, type Sighting } from './landmarks';
-import { createModelInput, fillModelInput, type ModelInput } from './modelInput';
+import { LOST_AFTER_MS } from '../limits';
+import type { Attention, Point } from '../types';
+import { concludeLooks, createFollower, type Follower, planLooks, takeFinding } from './follower';
+import type { Finding, Look } from './look';
+import { isInDoubt, wantedFps } from './need';
 import { createPacer, type Pacer, scheduleNextFrame } from './pacing';
 import { type PackedPose, packPose } from './packedPose';
-import type { Picture } from './picture';
-import { type Region, wholePicture } from './region';
-import { createTrack, followSighting, isBelievable, type Track } from './track';
+import { HIPS, shiftBetween, SHOULDERS } from './skeleton';
+import type { Thumbnail } from './thumbnail';
 
 // Inference is synchronous on a phone and asynchronous elsewhere, so the pipeline is pure steps:
 //
-//   let call = beginFrame(tracker, picture, ts);
-//   while (call) call = continueFrame(tracker, picture, call, run(call.model, call.input));
-//   const pose = endFrame(tracker, picture);
-
-export type ModelName = 'detector' | 'landmarks';
-
-interface Attempt {
-  model: ModelName;
-  region: Region;
-}
-
-export interface ModelCall extends Attempt {
-  input: ArrayBuffer;
-}
+//   let look = beginFrame(tracker, thumbnail, ts, attention);
+//   while (look) look = continueFrame(tracker, findingOf(look));
+//   const pose = endFrame(tracker);
 
 /** Holds typed arrays: on a phone, make it inside the worklet and keep it there. */
 export interface Tracker {
-  inputs: Record<ModelName, ModelInput>;
   pacer: Pacer;
-  track: Track;
-  frameCount: number;
-  frame: { ts: number; untried: Attempt[]; best: Sighting | null };
+  startedAt: number | null;
+  /** The first follows the user. */
+  followers: Follower[];
+  frame: { ts: number; thumbnail: Thumbnail; searching: boolean; turn: number } | null;
 }
+
+/** The user, a partner and a poster. Each one who moves costs as much as the user does. */
+const MAX_FOLLOWERS = 3;
+/** In sizes of the body. Two skeletons this close are on one person. */
+const SAME_BODY_SHIFT = 0.12;
 
 export function createTracker(maxFps: number): Tracker {
   'worklet';
   return {
-    inputs: {
-      detector: createModelInput(DETECTOR_SIDE),
-      landmarks: createModelInput(LANDMARKS_SIDE),
-    },
     pacer: createPacer(maxFps),
-    track: createTrack(),
-    frameCount: 0,
-    frame: { ts: 0, untried: [], best: null },
+    startedAt: null,
+    followers: [createFollower()],
+    frame: null,
   };
 }
 
-function nextCall(tracker: Tracker, picture: Picture): ModelCall | null {
+function hasBody({ need }: Follower): boolean {
   'worklet';
-  const attempt = tracker.frame.untried.shift();
-  if (!attempt) return null;
-  const input = tracker.inputs[attempt.model];
-  fillModelInput(input, picture, attempt.region);
-  return { model: attempt.model, region: attempt.region, input: input.pixels.buffer };
+  return need.skeleton.length > 0;
 }
 
-/** Looks where the body is expected, and only if it is not there searches the whole picture. */
-export function beginFrame(tracker: Tracker, picture: Picture, ts: number): ModelCall | null {
+function distanceTo({ x, y }: Point, { place }: Follower): number {
   'worklet';
-  const untried: Attempt[] = [{ model: 'detector', region: wholePicture(picture) }];
-  if (tracker.track.region) untried.unshift({ model: 'landmarks', region: tracker.track.region });
-  // This finds an upright body whose face is hidden. It is dear, so it has every other frame.
-  if (tracker.frameCount++ % 2 === 0) {
-    untried.push({ model: 'landmarks', region: wholePicture(picture) });
+  if (!place) return Infinity;
+  return Math.hypot(x - (place.left + place.right) / 2, y - (place.top + place.bottom) / 2);
+}
+
+/** The user's follower, those of the other people if they are wanted, and one to search for more. */
+function arrange(followers: Follower[], { searching, userAt }: Attention): Follower[] {
+  'worklet';
+  const first = followers.reduce((nearest, other) =>
+    userAt && distanceTo(userAt, other) < distanceTo(userAt, nearest) ? other : nearest
+  );
+  const rest = followers.filter((follower) => follower !== first);
+  // It is kept while it is not needed, because it remembers what it has searched.
+  const searcher = rest.find(({ place }) => !place) ?? createFollower();
+  const others = searching ? rest.filter(({ place }) => place) : [];
+  return [first, ...others, searcher].slice(0, MAX_FOLLOWERS);
+}
+
+/** A body is sought at full pace until the banner would show, when it vanishes and at the start. */
+function isUrgent({ followers, startedAt }: Tracker, ts: number): boolean {
+  'worklet';
+  const [first] = followers;
+  return !hasBody(first) && (isInDoubt(first.need, ts) || ts - startedAt! <= LOST_AFTER_MS);
+}
+
+/** Gives each follower its turn, until one has something to look at. */
+function nextTurn(tracker: Tracker): Look | null {
+  'worklet';
+  const { followers } = tracker;
+  const frame = tracker.frame!;
+  while (++frame.turn < followers.length) {
+    const follower = followers[frame.turn];
+    const isFirst = frame.turn === 0;
+    // While the first has nobody, its own search covers the picture.
+    if (!isFirst && !follower.place && !(frame.searching && hasBody(followers[0]))) continue;
+    const others = followers.filter((other) => other !== follower && hasBody(other));
+    const hidden = others.map(({ place }) => place!);
+    planLooks(follower, frame.thumbnail, frame.ts, hidden, isFirst && isUrgent(tracker, frame.ts));
+    if (follower.untried.length > 0) return follower.untried[0];
   }
-  tracker.frame = { ts, untried, best: null };
-  return nextCall(tracker, picture);
+  return null;
 }
 
-/** Takes a call's outputs, in the model's order. */
-export function continueFrame(
+export function beginFrame(
   tracker: Tracker,
-  picture: Picture,
-  call: ModelCall,
-  outputs: Float32Array[]
-): ModelCall | null {
+  thumbnail: Thumbnail,
+  ts: number,
+  attention: Attention
+): Look | null {
   'worklet';
-  const { track, frame } = tracker;
-  if (call.model === 'detector') {
-    const region = readDetection(outputs, call.region);
-    if (region) frame.untried.unshift({ model: 'landmarks', region });
-    return nextCall(tracker, picture);
-  }
-  const sighting = readSighting(outputs, call.region);
-  const believable = sighting !== null && isBelievable(track, sighting, frame.ts);
-  if (believable || (sighting?.evidence ?? 0) > (frame.best?.evidence ?? 0)) frame.best = sighting;
-  return believable ? null : nextCall(tracker, picture);
+  tracker.startedAt ??= ts;
+  tracker.followers = arrange(tracker.followers, attention);
+  tracker.frame = { ts, thumbnail, searching: attention.searching, turn: -1 };
+  return nextTurn(tracker);
 }
 
-export function endFrame({ pacer, track, frame }: Tracker, picture: Picture): PackedPose {
+export function continueFrame(tracker: Tracker, finding: Finding): Look | null {
   'worklet';
-  const landmarks = followSighting(track, frame.best, frame.ts);
-  scheduleNextFrame(pacer, frame.ts, landmarks);
-  return packPose(frame.ts, picture, landmarks);
+  const { ts, thumbnail, turn } = tracker.frame!;
+  const follower = tracker.followers[turn];
+  takeFinding(follower, finding, ts);
+  if (follower.untried.length > 0) return follower.untried[0];
+  concludeLooks(follower, thumbnail, ts);
+  return nextTurn(tracker);
+}
+
+function isOnSameBody(one: Follower, other: Follower): boolean {
+  'worklet';
+  if (!hasBody(one) || !hasBody(other)) return false;
+  return shiftBetween(one.need.skeleton, other.need.skeleton, [SHOULDERS, HIPS]) < SAME_BODY_SHIFT;
+}
+
+export function endFrame(tracker: Tracker): PackedPose {
+  'worklet';
+  const { ts, thumbnail } = tracker.frame!;
+  tracker.followers = tracker.followers.filter(
+    (follower, at, all) => !all.slice(0, at).some((earlier) => isOnSameBody(earlier, follower))
+  );
+  const needs = tracker.followers
+    .filter((follower, at) => at === 0 || hasBody(follower))
+    .map(({ need }) => need);
+  const fps = Math.max(...needs.map((need) => wantedFps(need, ts)));
+  scheduleNextFrame(tracker.pacer, ts, isUrgent(tracker, ts) ? Infinity : fps);
+  return packPose(
+    ts,
+    thumbnail,
+    needs.map(({ skeleton }) => skeleton)
+  );
 }

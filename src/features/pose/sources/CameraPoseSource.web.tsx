@@ -13,11 +13,13 @@ const mirror: CSSProperties = {
 
 export const CameraPoseSource: PoseSource = (props) => {
   const video = useRef<HTMLVideoElement>(null);
+  const attention = useEffectEvent(props.attention);
   const onFrame = useEffectEvent(props.onFrame);
   const onFault = useEffectEvent(props.onFault);
 
   useEffect(() => {
-    if (props.active && video.current) return watchWebcam(video.current, { onFrame, onFault });
+    if (props.active && video.current)
+      return watchWebcam(video.current, { attention, onFrame, onFault });
   }, [props.active]);
 
   return <video ref={video} style={mirror} autoPlay muted playsInline aria-hidden />;

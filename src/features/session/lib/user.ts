@@ -1,15 +1,27 @@
 import { type Body, readBody, sidesWith } from '@/features/counting/body/body';
-import { isSamePerson } from '@/features/counting/body/identity';
+import { placeOf } from '@/features/counting/body/identity';
 import { EXERCISE_RULES } from '@/features/counting/exercises';
-import type { Reading } from '@/features/counting/types';
+import type { Activity, Reading } from '@/features/counting/types';
+import { LOST_AFTER_MS } from '@/features/pose/limits';
 import type { Attention, PoseFrame } from '@/features/pose/types';
 import type { Exercise } from '@/shared/exercises';
+
+import {
+  createPerson,
+  isMidSet,
+  isOwed,
+  mismatchWith,
+  NO_EARNINGS,
+  notePose,
+  type Person,
+  settle,
+} from './person';
 
 export interface UserReading extends Reading {
   attention: Attention;
 }
 
-/** Knows which skeleton is the user's, and counts only that one. */
+/** Knows which skeleton is the user's, and pays only that one. The user is whoever exercises. */
 export interface User {
   /** True when the frame shows the user, with the joints that the exercise needs. */
   see(frame: PoseFrame, counting: boolean): boolean;
@@ -20,25 +32,99 @@ export interface User {
   read(): UserReading;
 }
 
+/** How long someone else must be further into the exercise before they are taken for the user. */
+const LEAD_MS = 500;
+/** A reflection may finish a rep a moment before the user, who is the one to keep. */
+const TIME_TO_FINISH_MS = 700;
+
+const READINESS: Record<Activity, number> = { outOfPosition: 1, ready: 2, working: 3 };
+
 export function createUser(exercise: Exercise): User {
-  const { joints, createCounter } = EXERCISE_RULES[exercise];
-  const counter = createCounter();
-  let known: Body | null = null;
+  const rules = EXERCISE_RULES[exercise];
+  const nobody = rules.createCounter();
+  let user: Person | null = null;
+  let others: Person[] = [];
+  let rival: { person: Person; since: number } | null = null;
+  let earned = NO_EARNINGS;
+  let searching = true;
+
+  /** Says who each body is. One that is like nobody's is someone new. */
+  function recognise(bodies: Body[], counting: boolean): Person[] {
+    const unseen = user ? [user, ...others] : [];
+    return bodies.map((body) => {
+      const mismatches = unseen.map((person) => mismatchWith(person, body));
+      const least = Math.min(...mismatches);
+      const [known] = least <= 1 ? unseen.splice(mismatches.indexOf(least), 1) : [];
+      const person = known ?? createPerson(body, rules);
+      if (!known && user) others.push(person);
+      user ??= person;
+      notePose(person, body, counting);
+      return person;
+    });
+  }
+
+  function readiness({ body, activity }: Person, counting: boolean): number {
+    return counting || sidesWith(body, rules.placementJoints).length > 0 ? READINESS[activity] : 0;
+  }
+
+  /** Someone who has a better claim than `current`, and has had it for long enough. */
+  function findSuccessor(current: Person, ts: number, counting: boolean): Person | null {
+    const leads = (other: Person) => readiness(other, counting) > readiness(current, counting);
+    const person = others.find(isOwed) ?? (isMidSet(current, ts) ? null : others.find(leads));
+    if (person !== rival?.person) rival = person ? { person, since: ts } : null;
+    if (!rival) return null;
+    const finishing = current.activity === 'working' ? TIME_TO_FINISH_MS : 0;
+    return ts - rival.since >= (isOwed(rival.person) ? finishing : LEAD_MS) ? rival.person : null;
+  }
+
+  /** Whatever the others were doing meanwhile is dropped, so that no moment is paid twice. */
+  function pay(person: Person): void {
+    const { reps, heldSeconds } = settle(person);
+    earned = { reps: earned.reps + reps, heldSeconds: earned.heldSeconds + heldSeconds };
+    for (const other of others) {
+      settle(other);
+      other.counter.interrupt();
+    }
+  }
+
+  function replaceUser(before: Person, next: Person): void {
+    others = others.map((other) => (other === next ? before : other));
+    user = next;
+    rival = null;
+  }
 
   return {
     see(frame, counting) {
-      const body = readBody(frame);
-      if (sidesWith(body, joints).length === 0) return false;
-      const same = !known || isSamePerson(known, body);
+      const { ts } = frame;
+      const bodies = [frame.keypoints, ...(frame.others ?? [])]
+        .map((keypoints) => readBody({ ...frame, keypoints }))
+        .filter((body) => sidesWith(body, rules.joints).length > 0);
+      others = others.filter(({ body }) => Math.abs(ts - body.ts) <= LOST_AFTER_MS);
+      const known = [...others];
+      const seen = recognise(bodies, counting);
+      if (!user) return false;
+
       // Outside counting, whoever is there is the user, once they have stayed there.
-      if (same || !counting) known = body;
-      if (same && counting) counter.update(body);
-      return same;
+      const standIn =
+        counting || seen.includes(user) ? null : seen.find((one) => known.includes(one));
+      const successor = isOwed(user) ? null : (standIn ?? findSuccessor(user, ts, counting));
+      if (successor) replaceUser(user, successor);
+      if (isOwed(user)) pay(user);
+
+      const jumped = seen.length > 0 && !seen.includes(user);
+      searching = jumped || !isMidSet(user, ts);
+      return seen.includes(user);
     },
-    interrupt: counter.interrupt,
+    interrupt() {
+      for (const { counter } of user ? [user, ...others] : []) counter.interrupt();
+    },
     forget() {
-      known = null;
+      [user, others, searching] = [null, [], true];
     },
-    read: () => ({ ...counter.read(), attention: { wanted: true } }),
+    read: () => ({
+      ...(user?.counter ?? nobody).read(),
+      ...earned,
+      attention: { userAt: user && placeOf(user.body), searching },
+    }),
   };
 }

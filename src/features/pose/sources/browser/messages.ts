@@ -1,11 +1,20 @@
 import type { Pacer } from '../../lib/pacing';
 import type { PackedPose } from '../../lib/packedPose';
-import type { ModelName } from '../../lib/tracker';
+import type { ModelName } from '../../lib/look';
+import type { Attention } from '../../types';
+
+export interface CameraFrame {
+  bitmap: ImageBitmap;
+  ts: number;
+  attention: Attention;
+  /** True forgets the people of an earlier run of frames. */
+  isFirst: boolean;
+}
 
 export type WorkerRequest =
   /** Absolute addresses, because a worker may be started from a blob. */
   | { type: 'load'; wasmFolder: string; models: Record<ModelName, string> }
-  | { type: 'examine'; bitmap: ImageBitmap; ts: number; isFirst: boolean };
+  | { type: 'examine'; frame: CameraFrame };
 
 export interface Examined {
   pose: PackedPose;

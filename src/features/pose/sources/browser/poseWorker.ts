@@ -1,10 +1,11 @@
 import { loadLiteRt } from '@litertjs/core';
 
+import { examine } from '../../lib/examine';
 import { compileModels } from '../../lib/liteRtModels';
 import { MAX_FPS } from '../../lib/pacing';
 import { type Picture, pictureSizeFor } from '../../lib/picture';
+import { type RunModel, shotOf } from '../../lib/shot';
 import { createTracker } from '../../lib/tracker';
-import { type RunModel, trackPicture } from '../../lib/trackPicture';
 import type { WorkerReply, WorkerRequest } from './messages';
 
 const canvas = new OffscreenCanvas(1, 1);
@@ -32,8 +33,9 @@ async function answer(request: WorkerRequest): Promise<WorkerReply> {
     run = await compileModels(request.models);
     return {};
   }
-  if (request.isFirst) tracker = createTracker(MAX_FPS);
-  const pose = await trackPicture(tracker, toPicture(request.bitmap), request.ts, run);
+  const { bitmap, ts, attention, isFirst } = request.frame;
+  if (isFirst) tracker = createTracker(MAX_FPS);
+  const pose = await examine(tracker, shotOf(toPicture(bitmap), ts, run), attention);
   return { examined: { pose, pacer: tracker.pacer } };
 }
 

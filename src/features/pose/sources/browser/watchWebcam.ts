@@ -1,10 +1,10 @@
 import { createPacer, isFrameDue, MAX_FPS } from '../../lib/pacing';
 import { unpackPose } from '../../lib/packedPose';
 import type { PoseSourceProps } from '../../types';
-import { loadExaminer } from './examiner';
+import { type Examine, LOAD_WITHIN_MS, loadExaminer } from './examiner';
 import { closeWebcam, isRefusal, openWebcam } from './webcam';
 
-type Listeners = Pick<PoseSourceProps, 'onFrame' | 'onFault'>;
+type Listeners = Pick<PoseSourceProps, 'attention' | 'onFrame' | 'onFault'>;
 
 const nextVideoFrame = (video: HTMLVideoElement) =>
   new Promise((resolve) => video.requestVideoFrameCallback(resolve));
@@ -12,17 +12,18 @@ const nextVideoFrame = (video: HTMLVideoElement) =>
 /** Waits for a new frame only after the last is done, so a slow model drops frames. */
 async function examineFrames(
   video: HTMLVideoElement,
-  onFrame: Listeners['onFrame'],
+  examine: Examine,
+  { attention, onFrame }: Listeners,
   stopped: AbortSignal
 ): Promise<void> {
-  const examine = await loadExaminer();
   let pacer = createPacer(MAX_FPS);
   let isFirst = true;
   while (!stopped.aborted) {
     await nextVideoFrame(video);
     const ts = performance.now();
     if (stopped.aborted || !isFrameDue(pacer, ts)) continue;
-    const examined = await examine(await createImageBitmap(video), ts, isFirst);
+    const bitmap = await createImageBitmap(video);
+    const examined = await examine({ bitmap, ts, attention: attention(), isFirst });
     if (!stopped.aborted) onFrame({ ...unpackPose(examined.pose), previewFlipped: true });
     pacer = examined.pacer;
     isFirst = false;
@@ -48,6 +49,10 @@ export function watchWebcam(video: HTMLVideoElement, listeners: Listeners): () =
   }
 
   openWebcam().then(play, (error) => report(isRefusal(error) ? 'permission' : 'camera'));
-  examineFrames(video, listeners.onFrame, stopped).catch(() => report('model'));
+  const overdue = setTimeout(() => report('model'), LOAD_WITHIN_MS);
+  loadExaminer()
+    .finally(() => clearTimeout(overdue))
+    .then((examine) => examineFrames(video, examine, listeners, stopped))
+    .catch(() => report('model'));
   return () => watching.abort();
 }

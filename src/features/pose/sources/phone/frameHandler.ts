@@ -1,19 +1,27 @@
 import type { TfliteModel } from 'react-native-fast-tflite';
 import type { Frame } from 'react-native-vision-camera';
+import type { ISharedValue } from 'react-native-worklets-core';
 import type { ResizePlugin } from 'vision-camera-resize-plugin';
 
+import {
+  createModelInputs,
+  inputFor,
+  type ModelInputs,
+  type ModelName,
+  readFinding,
+} from '../../lib/look';
 import { isFrameDue, MAX_FPS } from '../../lib/pacing';
 import type { PackedPose } from '../../lib/packedPose';
 import { type Picture, pictureSizeFor } from '../../lib/picture';
+import { thumbnailOf } from '../../lib/thumbnail';
 import {
   beginFrame,
   continueFrame,
   createTracker,
   endFrame,
-  type ModelName,
   type Tracker,
 } from '../../lib/tracker';
-import type { SourceFault } from '../../types';
+import type { Attention, SourceFault } from '../../types';
 import type { BoxedModels } from './models';
 import { turnOf, uprightTurn } from './orientation';
 
@@ -22,6 +30,7 @@ const RETRY_AFTER_FAULT_MS = 1000;
 interface Workbench {
   owner: number;
   tracker: Tracker;
+  inputs: ModelInputs;
   models: Record<ModelName, TfliteModel>;
   /** Frames taken before this time are dropped. */
   freeAt: number;
@@ -30,6 +39,7 @@ interface Workbench {
 export interface FrameHandlerOptions {
   models: BoxedModels;
   resize: ResizePlugin['resize'];
+  attention: Pick<ISharedValue<Attention>, 'value'>;
   ticksPerMs: number;
   heldTurn: number;
   /** Replaces the frame's own orientation where that cannot be trusted. */
@@ -47,6 +57,7 @@ function workbenchFor(owner: number, { detector, landmarks }: BoxedModels): Work
     runtime.poseWorkbench = {
       owner,
       tracker: createTracker(MAX_FPS),
+      inputs: createModelInputs(),
       models: { detector: detector.unbox(), landmarks: landmarks.unbox() },
       freeAt: -Infinity,
     };
@@ -66,20 +77,25 @@ function uprightPicture(frame: Frame, turn: number, resize: ResizePlugin['resize
     : { pixels, width: scale.height, height: scale.width };
 }
 
-function examine({ tracker, models }: Workbench, picture: Picture, ts: number): PackedPose {
+function examineNow(
+  { tracker, inputs, models }: Workbench,
+  picture: Picture,
+  ts: number,
+  attention: Attention
+): PackedPose {
   'worklet';
-  let call = beginFrame(tracker, picture, ts);
-  while (call) {
-    const outputs = models[call.model].runSync([call.input]);
+  let look = beginFrame(tracker, thumbnailOf(picture), ts, attention);
+  while (look) {
+    const outputs = models[look.model].runSync([inputFor(look, picture, inputs)]);
     const values = outputs.map((output) => new Float32Array(output));
-    call = continueFrame(tracker, picture, call, values);
+    look = continueFrame(tracker, readFinding(look, values));
   }
-  return endFrame(tracker, picture);
+  return endFrame(tracker);
 }
 
 /** The worklet that gets every camera frame. It never throws: that would end a release build. */
 export function createFrameHandler(options: FrameHandlerOptions): (frame: Frame) => void {
-  const { models, resize, ticksPerMs, heldTurn, sensorTurn, onPose, onFault } = options;
+  const { models, resize, attention, ticksPerMs, heldTurn, sensorTurn, onPose, onFault } = options;
   // The camera's runtime outlives the screen, and even a reload of the app's own.
   const owner = Math.random();
   return (frame) => {
@@ -97,7 +113,7 @@ export function createFrameHandler(options: FrameHandlerOptions): (frame: Frame)
       const turn = uprightTurn(portraitTurn, heldTurn, frame.isMirrored);
       const picture = uprightPicture(frame, turn, resize);
       suspect = 'model';
-      onPose(examine(workbench, picture, ts), frame.isMirrored);
+      onPose(examineNow(workbench, picture, ts, attention.value), frame.isMirrored);
       // Android keeps the frames that arrive while a model runs. They are stale, so skip them.
       workbench.freeAt = ts + (performance.now() - startedAt);
     } catch {

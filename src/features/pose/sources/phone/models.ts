@@ -3,7 +3,7 @@ import { type BoxedHybridObject, NitroModules } from 'react-native-nitro-modules
 
 import { DETECTOR_SIDE } from '../../lib/detection';
 import { LANDMARKS_SIDE } from '../../lib/landmarks';
-import type { ModelName } from '../../lib/tracker';
+import type { ModelName } from '../../lib/look';
 import { MODEL_ASSETS } from '../modelAssets';
 
 /** Boxed, because a worklet can capture a Nitro object in no other form. */

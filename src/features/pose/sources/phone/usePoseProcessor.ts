@@ -6,10 +6,10 @@ import {
   type ReadonlyFrameProcessor,
   useFrameProcessor,
 } from 'react-native-vision-camera';
-import { useRunOnJS } from 'react-native-worklets-core';
+import { useRunOnJS, Worklets } from 'react-native-worklets-core';
 
 import { type PackedPose, unpackPose } from '../../lib/packedPose';
-import type { PoseSourceProps, SourceFault } from '../../types';
+import type { Attention, PoseSourceProps, SourceFault } from '../../types';
 import { createFrameHandler } from './frameHandler';
 import { type BoxedModels, loadModels } from './models';
 import { turnOf } from './orientation';
@@ -32,6 +32,12 @@ function platformFacts(sensor: Orientation) {
     : { ticksPerMs: 1, sensorTurn: null };
 }
 
+/** The session writes it after each pose, and the camera's thread reads it for the next. */
+function shareAttention(first: Attention) {
+  const shared = Worklets.createSharedValue(first);
+  return { shared, set: (next: Attention) => void (shared.value = next) };
+}
+
 export function usePoseProcessor(
   { sensorOrientation }: CameraDevice,
   { heldTurn, previewTurn }: Turns,
@@ -42,11 +48,13 @@ export function usePoseProcessor(
   useLayoutEffect(() => {
     latest.current = { ...props, previewTurn };
   });
+  const [attention] = useState(() => shareAttention(props.attention()));
   const onFault = useRunOnJS((fault: SourceFault) => latest.current.onFault(fault), []);
   const onPose = useRunOnJS((pose: PackedPose, isMirrored: boolean) => {
     const { active, onFrame, previewTurn } = latest.current;
     // The preview is always a mirror, and only an iPhone's frames are.
     if (active) onFrame({ ...unpackPose(pose), previewFlipped: !isMirrored, previewTurn });
+    attention.set(latest.current.attention());
   }, []);
 
   const [models, setModels] = useState<BoxedModels | null>(null);
@@ -58,7 +66,14 @@ export function usePoseProcessor(
   const handleFrame = useMemo(() => {
     if (!models) return ignoreFrame;
     const facts = { ...platformFacts(sensorOrientation), heldTurn };
-    return createFrameHandler({ ...facts, models, resize, onPose, onFault });
-  }, [models, resize, sensorOrientation, heldTurn, onPose, onFault]);
+    return createFrameHandler({
+      ...facts,
+      models,
+      resize,
+      attention: attention.shared,
+      onPose,
+      onFault,
+    });
+  }, [models, resize, attention, sensorOrientation, heldTurn, onPose, onFault]);
   return useFrameProcessor(handleFrame, [handleFrame]);
 }

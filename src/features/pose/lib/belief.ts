@@ -2,7 +2,7 @@ import type { Landmark, Sighting } from './landmarks';
 import type { Region } from './region';
 
 /** What is believed about the body from one frame to the next. */
-export interface Track {
+export interface Belief {
   /** Where to look first in the next frame. */
   region: Region | null;
   /** When the picture last clearly showed a body, and where. */
@@ -19,45 +19,50 @@ const TRACE_OF_BODY = 0.4;
 const PROOF_OF_UPSIDE_DOWN_BODY = 0.68;
 const UPSIDE_DOWN_RADIANS = 2.4;
 
-/** Short, because it adds to the time that the banner takes if the track slides onto furniture. */
+/** Short, because it adds to the time that the banner takes if the skeleton slides onto furniture. */
 const TRUST_TRACES_MS = 450;
 const REMEMBER_PLACE_MS = 3000;
 
-export function createTrack(): Track {
+export function createBelief(): Belief {
   'worklet';
   return { region: null, provenAt: -Infinity, provenRegion: null };
 }
 
-function isKnownBody(track: Track, sighting: Sighting, ts: number): boolean {
+function isKnownBody(belief: Belief, sighting: Sighting, ts: number): boolean {
   'worklet';
-  return sighting.examined === track.region && ts - track.provenAt <= TRUST_TRACES_MS;
+  return sighting.examined === belief.region && ts - belief.provenAt <= TRUST_TRACES_MS;
 }
 
-function isProof(track: Track, sighting: Sighting, ts: number): boolean {
+function isProof(belief: Belief, sighting: Sighting, ts: number): boolean {
   'worklet';
   const { evidence, region } = sighting;
-  if (isKnownBody(track, sighting, ts)) return evidence >= PROOF_OF_KNOWN_BODY;
+  if (isKnownBody(belief, sighting, ts)) return evidence >= PROOF_OF_KNOWN_BODY;
   const upsideDown = Math.abs(region.angle) > UPSIDE_DOWN_RADIANS;
   return evidence >= (upsideDown ? PROOF_OF_UPSIDE_DOWN_BODY : PROOF_OF_NEW_BODY);
 }
 
-export function isBelievable(track: Track, sighting: Sighting, ts: number): boolean {
+export function isBelievable(belief: Belief, sighting: Sighting, ts: number): boolean {
   'worklet';
-  const trusted = isKnownBody(track, sighting, ts) && sighting.evidence >= TRACE_OF_BODY;
-  return trusted || isProof(track, sighting, ts);
+  const trusted = isKnownBody(belief, sighting, ts) && sighting.evidence >= TRACE_OF_BODY;
+  return trusted || isProof(belief, sighting, ts);
 }
 
-/** Moves the track on to a frame's best sighting, and returns its landmarks if they are believed. */
-export function followSighting(track: Track, sighting: Sighting | null, ts: number): Landmark[] {
+export function isRemembered(belief: Belief, ts: number): boolean {
   'worklet';
-  const believed = sighting && isBelievable(track, sighting, ts) ? sighting : null;
-  if (believed && isProof(track, believed, ts)) {
-    track.provenAt = ts;
-    track.provenRegion = believed.region;
+  return ts - belief.provenAt <= REMEMBER_PLACE_MS;
+}
+
+/** Takes a frame's best sighting, and returns its landmarks if they are believed. */
+export function updateBelief(belief: Belief, sighting: Sighting | null, ts: number): Landmark[] {
+  'worklet';
+  const believed = sighting && isBelievable(belief, sighting, ts) ? sighting : null;
+  if (believed && isProof(belief, believed, ts)) {
+    belief.provenAt = ts;
+    belief.provenRegion = believed.region;
   }
   // The detector needs a face, so a body that is face down or half hidden is sought where it was.
-  const lastPlace = ts - track.provenAt <= REMEMBER_PLACE_MS ? track.provenRegion : null;
+  const lastPlace = isRemembered(belief, ts) ? belief.provenRegion : null;
   const trace = sighting && sighting.evidence >= TRACE_OF_BODY ? sighting.region : null;
-  track.region = believed ? believed.region : (lastPlace ?? trace);
+  belief.region = believed ? believed.region : (lastPlace ?? trace);
   return believed ? believed.landmarks : [];
 }

@@ -1,0 +1,184 @@
+import { examine } from '@/features/pose/lib/examine';
+import { isFrameDue } from '@/features/pose/lib/pacing';
+import { unpackPose } from '@/features/pose/lib/packedPose';
+import { shotOf } from '@/features/pose/lib/shot';
+import { createTracker } from '@/features/pose/lib/tracker';
+
+import {
+  blankPicture,
+  DOT_MODELS,
+  DOTS,
+  drawBody,
+  drawPeople,
+  scaledTo,
+  turnedClockwise,
+} from '../support/dottedBody';
+
+const ALONE = { userAt: null, searching: false };
+const SEARCHING = { userAt: null, searching: true };
+
+/** Films `pictureAt(ms)` at 15 frames a second. Each frame lists the models that ran on it. */
+async function film(ms, pictureAt, { attentionAt = () => ALONE, models = DOT_MODELS } = {}) {
+  const tracker = createTracker(15);
+  const frames = [];
+  for (let ts = 0; ts < ms; ts += 67) {
+    if (!isFrameDue(tracker.pacer, ts)) continue;
+    const calls = [];
+    const shot = shotOf(pictureAt(ts), ts, async (model, input) => {
+      calls.push(model);
+      return models[model].run([input]).map((buffer) => new Float32Array(buffer));
+    });
+    frames.push({ ...unpackPose(await examine(tracker, shot, attentionAt(ts))), calls });
+  }
+  return frames;
+}
+
+const after = (frames, ms) => frames.filter(({ ts }) => ts >= ms);
+const modelTimes = (frames) => frames.filter(({ calls }) => calls.length > 0).map(({ ts }) => ts);
+const noses = ({ keypoints, others }) => [keypoints, ...others].map(([{ x }]) => x);
+const near = (...places) => places.map((x) => expect.closeTo(x, -1));
+
+const body = drawBody(480, 480);
+const nobody = blankPicture(480, 480);
+
+describe('one person', () => {
+  const level = turnedClockwise(body, 90);
+
+  test('the detector runs once, and then a level body is followed with one call a frame', async () => {
+    const frames = await film(300, () => level);
+    expect(frames.slice(0, 3).map(({ calls }) => calls)).toEqual([
+      ['detector', 'landmarks'],
+      ['landmarks'],
+      ['landmarks'],
+    ]);
+    const knee = frames[2].keypoints.find(({ name }) => name === 'left_knee');
+    expect(Math.hypot(knee.x - (480 - DOTS[25][1]), knee.y - DOTS[25][0])).toBeLessThan(6);
+  });
+
+  test("the 3D pose is turned back from the crop's axes to the picture's", async () => {
+    const [{ keypoints }] = await film(1, () => level);
+    const [nose, ankle] = [keypoints[0], keypoints[12]];
+    const direction = (from, to) => Math.atan2(to.y - from.y, to.x - from.x);
+    expect(direction(ankle.world, nose.world)).toBeCloseTo(direction(ankle, nose), 1);
+  });
+
+  test('a body that comes back is found without the detector', async () => {
+    const frames = await film(250, (ts) => (ts === 134 ? nobody : body));
+    expect(frames.map(({ keypoints }) => keypoints.length)).toEqual([13, 0, 13]);
+    expect(frames[2].calls).toEqual(['landmarks']);
+  });
+
+  test.each([90, 270])(
+    'a small body that is turned %p degrees, with no face to detect, is found within 1.5 s',
+    async (turn) => {
+      const small = scaledTo(turnedClockwise(body, turn), { width: 240, height: 240 });
+      const room = blankPicture(480, 400);
+      for (let row = 0; row < 240; row++)
+        room.pixels.set(small.pixels.subarray(row * 240, (row + 1) * 240), (row + 110) * 480 + 230);
+      // Like the real one, this model finds only a body that is upright in its input and fills it.
+      const landmarks = {
+        run(inputs) {
+          const outputs = DOT_MODELS.landmarks.run(inputs);
+          const values = new Float32Array(outputs[0]);
+          if (values[33 * 5 + 1] - values[34 * 5 + 1] < 80) new Float32Array(outputs[1])[0] = 0;
+          return outputs;
+        },
+      };
+      const detector = { run: () => [new ArrayBuffer(0), new ArrayBuffer(0)] };
+      const frames = await film(1500, () => room, { models: { detector, landmarks } });
+      expect(frames.at(-1).keypoints).toHaveLength(13);
+    }
+  );
+});
+
+describe('a picture that has not changed', () => {
+  /** Shades the background. The dots' own colours are left for the models to read. */
+  function shaded(picture, greyAt) {
+    const pixels = picture.pixels.map(
+      (pixel, at) => pixel || greyAt(at % 480, (at / 480) | 0) * 0x010101
+    );
+    return { ...picture, pixels };
+  }
+  const random = (key) => (Math.imul(key ^ (key >> 7), 0x9e3779b1) >>> 8) / 2 ** 24;
+  const cycle = (length, draw) => {
+    const pictures = Array.from({ length }, (_, index) => draw(index));
+    return (ts) => pictures[Math.floor(random(ts) * length)];
+  };
+  const noisy = (picture) =>
+    cycle(6, (index) =>
+      shaded(picture, (x, y) => (10 + 30 * random(x + 480 * (y + 480 * index))) | 0)
+    );
+  const withTelevision = (picture) =>
+    cycle(6, (index) =>
+      shaded(picture, (x, y) =>
+        x > 200 && x < 330 && y < 200
+          ? (200 * random((x >> 4) + 30 * ((y >> 4) + 30 * index))) | 0
+          : 0
+      )
+    );
+  const rooms = [
+    ['a quiet room', (picture) => () => picture, 5],
+    ['a dim and noisy one', noisy, 6],
+    ['one with a television behind the user', withTelevision, 20],
+  ];
+
+  test.each(rooms)(
+    'in %s, the model rests, and sees the first move at once',
+    async (_, room, most) => {
+      const [still, moved] = [room(body), room(drawPeople(480, 480, [14]))];
+      const frames = await film(6200, (ts) => (ts < 6000 ? still : moved)(ts));
+      const resting = after(frames, 2000).filter(({ ts }) => ts < 6000);
+      const times = modelTimes(resting);
+      expect(resting.filter(({ keypoints }) => keypoints.length === 13)).toHaveLength(60);
+      expect(times.length).toBeLessThanOrEqual(most);
+      expect(Math.max(...times.slice(1).map((ts, at) => ts - times[at]))).toBeLessThanOrEqual(1000);
+      expect(noses(after(frames, 6000)[0])).toEqual(near(DOTS[0][0] + 14));
+    }
+  );
+
+  test('a user who leaves is missed in the next frame', async () => {
+    const frames = await film(3300, (ts) => (ts < 3200 ? body : nobody));
+    expect(after(frames, 3200)[0].keypoints).toEqual([]);
+  });
+
+  test('an empty room is searched once a second, and at once when someone comes', async () => {
+    const frames = await film(7600, (ts) => (ts < 7300 ? nobody : body));
+    expect(modelTimes(after(frames, 3000).filter(({ ts }) => ts < 7000))).toHaveLength(4);
+    expect(after(frames, 7300)[0].keypoints).toHaveLength(13);
+  });
+});
+
+describe('other people', () => {
+  const [first, second] = [DOTS[0][0], DOTS[0][0] + 330];
+  const [one, two] = [[0], [0, 330]].map((shifts) => drawPeople(760, 480, shifts));
+
+  test('cost nothing unless the session is searching', async () => {
+    const frames = await film(1000, () => two);
+    expect(frames.flatMap(({ others }) => others)).toEqual([]);
+    expect(Math.max(...frames.slice(1).map(({ calls }) => calls.length))).toBe(1);
+  });
+
+  test('someone who comes in is found within 0.3 s, and then followed too', async () => {
+    const frames = await film(6000, (ts) => (ts < 5000 ? one : two), {
+      attentionAt: () => SEARCHING,
+    });
+    for (const frame of after(frames, 5300)) expect(noses(frame)).toEqual(near(first, second));
+  });
+
+  test('the one whom the session chooses comes first, and is the only one kept', async () => {
+    const chosen = { userAt: { x: second, y: 240 }, searching: false };
+    const frames = await film(600, () => two, {
+      attentionAt: (ts) => (ts < 300 ? SEARCHING : chosen),
+    });
+    for (const frame of after(frames, 300)) expect(noses(frame)).toEqual(near(second));
+  });
+
+  test("the search changes nothing in a lone user's poses", async () => {
+    const walking = (ts) => drawPeople(760, 480, [(ts / 20) | 0]);
+    const poses = async (attention) =>
+      (await film(1500, walking, { attentionAt: () => attention })).map(
+        ({ calls, ...pose }) => pose
+      );
+    expect(await poses(SEARCHING)).toEqual(await poses(ALONE));
+  });
+});

@@ -1,0 +1,82 @@
+import type { Body } from '@/features/counting/body/body';
+import { mismatch } from '@/features/counting/body/identity';
+import type { Activity, Counter, ExerciseRules, Reading } from '@/features/counting/types';
+
+export type Earnings = Pick<Reading, 'reps' | 'heldSeconds'>;
+
+export const NO_EARNINGS: Earnings = { reps: 0, heldSeconds: 0 };
+
+const PAUSE_IN_SET_MS = 3000;
+const PAUSE_IN_REP_MS = 1000;
+const TRAIL_MS = 700;
+
+/** Someone in the picture. Each has their own counter, so that no rep is made of two people. */
+export interface Person {
+  body: Body;
+  /** The bodies before that one, for a moment. */
+  trail: Body[];
+  counter: Counter;
+  /** Tells what they are doing while nothing counts, and is never paid. */
+  rehearsal: Counter;
+  activity: Activity;
+  /** When they last made a rep or a second, paid or not, and when they were last working. */
+  scoredAt: number;
+  workedAt: number;
+  /** What their counter stood at when it was last paid, or passed over. */
+  settled: Earnings;
+}
+
+export function createPerson(body: Body, { createCounter }: ExerciseRules): Person {
+  return {
+    body,
+    trail: [],
+    counter: createCounter(),
+    rehearsal: createCounter(),
+    activity: 'outOfPosition',
+    scoredAt: -Infinity,
+    workedAt: -Infinity,
+    settled: NO_EARNINGS,
+  };
+}
+
+/** Over 1 is someone else. If a jump to someone alike was let through, the jump back is too. */
+export function mismatchWith({ body, trail }: Person, seen: Body): number {
+  const latest = mismatch(body, seen);
+  return latest > 1 && trail.some((earlier) => mismatch(earlier, seen) <= 1) ? 1 : latest;
+}
+
+function exceeds(now: Earnings, before: Earnings): boolean {
+  return now.reps > before.reps || now.heldSeconds > before.heldSeconds;
+}
+
+export function notePose(person: Person, body: Body, counting: boolean): void {
+  const counter = counting ? person.counter : person.rehearsal;
+  const before = counter.read();
+  counter.update(body);
+  const now = counter.read();
+  person.trail = [...person.trail, person.body].filter(
+    ({ ts }) => Math.abs(body.ts - ts) <= TRAIL_MS
+  );
+  person.body = body;
+  person.activity = now.activity;
+  if (now.activity === 'working') person.workedAt = body.ts;
+  if (exceeds(now, before)) person.scoredAt = body.ts;
+}
+
+/** True in a set, however slow its reps. Moving about without ever making one is not a set. */
+export function isMidSet({ scoredAt, workedAt }: Person, ts: number): boolean {
+  const working = Number.isFinite(scoredAt) && ts - workedAt <= PAUSE_IN_REP_MS;
+  return working || ts - scoredAt <= PAUSE_IN_SET_MS;
+}
+
+export function isOwed({ counter, settled }: Person): boolean {
+  return exceeds(counter.read(), settled);
+}
+
+/** Returns what the person has done since they were last settled. */
+export function settle(person: Person): Earnings {
+  const { reps, heldSeconds } = person.counter.read();
+  const { settled } = person;
+  person.settled = { reps, heldSeconds };
+  return { reps: reps - settled.reps, heldSeconds: heldSeconds - settled.heldSeconds };
+}
