@@ -102,7 +102,7 @@ describe('feedback', () => {
     ['Push up onto your arms', lieFlat(3000), {}],
     ['Get down into a plank', stand(3000), {}],
     ['Bring your arms into view', plank(3000), { confidence: { elbow: 0 } }],
-    ['Turn side-on', plank(3000, { hipAngle: 130 }), { yaw: 0 }],
+    ['Lower your hips', plank(3000, { hipAngle: 130 }), { yaw: 0 }],
   ])('a hold that does not count says "%s"', (hint, script, scene) => {
     expect(planks(script, scene)).toMatchObject({ heldSeconds: 0, hints: [hint] });
   });

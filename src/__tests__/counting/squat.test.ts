@@ -138,7 +138,7 @@ describe('feedback', () => {
   test.each([
     ['Go lower', squat({ reps: 2, depth: 0.2 })],
     ['Stand all the way up', squat({ reps: 3, riseTo: 0.3 })],
-    ['Stay on your feet', [getDown(pushup()), pushup()]],
+    ['Stay on your feet', [getDown(pushup()), pushup({ reps: 2 })]],
     ['Keep your chest up', [moveInto({ ...squatting(0.4), lean: 80 }, 1000), stand(1000)]],
   ])('a try that does not count says "%s"', (hint, script) => {
     expect(squats(script)).toMatchObject({ reps: 0, hints: [hint] });
@@ -146,7 +146,7 @@ describe('feedback', () => {
 
   test('someone who never stands is told to', () => {
     const { hints } = play('squat', squat({ from: 0.9, riseTo: 0.7, reps: 2 }));
-    expect(hints).toEqual(['Stand up straight to start']);
+    expect(hints).toEqual(['Stand all the way up']);
   });
 
   test('good squats get no hint, and a good one clears the last', () => {

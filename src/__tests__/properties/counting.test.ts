@@ -8,6 +8,8 @@ import { EXERCISES } from '@/shared/exercises';
 
 import { mapKeypoints, playFrames } from '../support/counting';
 
+const OTHER_SIDE = { left: 'right', right: 'left' };
+
 const between = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
 
 const sets = fc
@@ -51,6 +53,9 @@ test('mirroring, scaling and shifting the picture change no count', () => {
       const frames = perform(script, { ...scene, noise: 1, withSize: false });
       const moved = mapKeypoints(frames, (point) => ({
         ...point,
+        // The model takes a mirror image for a person, whose left is the user's right.
+        name:
+          flip === 1 ? point.name : point.name.replace(/left|right/, (side) => OTHER_SIDE[side]),
         x: flip * point.x * scale + dx,
         y: point.y * scale + dy,
         world: { ...point.world, x: flip * point.world.x },

@@ -1,6 +1,7 @@
 // Moves that no demo performs: what must not count, and what only just should.
-import { moveInto, pose, repeat } from '@/features/pose/scripted/moves';
+import { moveInto, movesOf, pose, repeat } from '@/features/pose/scripted/moves';
 import {
+  ANKLE_HEIGHT,
   FEET_BEHIND,
   onFeet,
   RESTING_HEIGHT,
@@ -126,4 +127,57 @@ export function nudgePhone(changes, ms = 300) {
       ),
     }),
   };
+}
+
+/** The same moves while the user edges away from the phone by `z` metres, or it slips by `pitch`. */
+export function drifting({ z = 0, pitch = 0 }, script) {
+  const moves = movesOf(script);
+  const totalMs = moves.reduce((sum, { ms }) => sum + ms, 0);
+  return moves.map((move) => ({
+    ...move,
+    at(share, start) {
+      const part = (share * move.ms) / totalMs;
+      return {
+        ...move.at(share, start),
+        place: plus(start.place, point(0, 0, z), part),
+        camera: { ...start.camera, pitch: start.camera.pitch + pitch * part },
+      };
+    },
+  }));
+}
+
+export const KNEELING = {
+  ...onFeet(point(0, RESTING_HEIGHT + BONES.thigh), 0),
+  ankles: both(point(-BONES.shin, RESTING_HEIGHT + 0.02)),
+};
+
+/** On a chair with the hands on the knees, the trunk rocking between two leans. */
+export function rockSeated(tempo = {}) {
+  const seated = (lean) => ({
+    hips: point(-0.2, 0.5),
+    lean,
+    ankles: both(point(0.23, ANKLE_HEIGHT)),
+    wrists: both(point(0.23, 0.42)),
+    flare: 0,
+  });
+  return repeat(seated, { from: 35, bottom: 62, top: 35 }, tempo);
+}
+
+/** Face up on hands and feet, lowering the shoulders and raising them. */
+export function reverseTabletop(tempo = {}) {
+  const table = (height) => ({
+    hips: point(0, height - 0.09),
+    lean: -80,
+    ankles: both(point(0.6, ANKLE_HEIGHT)),
+    wrists: both(point(-0.5, RESTING_HEIGHT)),
+    flare: 0,
+  });
+  return repeat(table, { from: 0.598, bottom: 0.4, top: 0.598 }, tempo);
+}
+
+/** Face down on a sofa. The right arm hangs over its edge, and the left lies by the side. */
+export function lieOnSofa(ms) {
+  const raised = { ...LYING, hips: point(0.1, 0.62), ankles: both(point(-0.75, 0.6)) };
+  const hand = (x, y) => plus(shouldersOf(raised), point(x, y));
+  return pose({ ...raised, wrists: { left: hand(-0.55, -0.06), right: hand(0, -0.555) } }, ms);
 }

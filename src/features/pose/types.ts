@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { Exercise } from '@/shared/exercises';
 
+import type { AngleError } from './modelError';
+
 export type Side = 'left' | 'right';
 export type LimbJoint = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle';
 export type KeypointName = 'nose' | `${Side}_${LimbJoint}`;
@@ -46,8 +48,8 @@ export interface PoseFrame {
   ts: number;
   /** The picture's size, in the keypoints' units. */
   size?: Size;
-  /** Degrees by which the source may read a straight elbow or hip as bent. Absent when exact. */
-  angleError?: number;
+  /** Absent when the keypoints are exact. */
+  angleError?: AngleError;
   /** The picture's mean brightness, 0 to 1. */
   brightness?: number;
   /** True when the preview shows this picture flipped left to right. */

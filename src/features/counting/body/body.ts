@@ -1,5 +1,6 @@
 import { SIDES } from '@/features/pose/lib/keypointNames';
 import { MIN_CONFIDENCE } from '@/features/pose/limits';
+import { type AngleError, NO_ANGLE_ERROR } from '@/features/pose/modelError';
 import type { Keypoint, LimbJoint, PoseFrame, Side, Size } from '@/features/pose/types';
 
 import { distance } from './geometry';
@@ -9,6 +10,7 @@ export type Limbs = Partial<Record<LimbJoint, Keypoint>>;
 
 export interface Body extends Record<Side, Limbs> {
   ts: number;
+  error: AngleError;
 }
 
 export function isSeen({ x, y, confidence }: Keypoint, size?: Size): boolean {
@@ -17,8 +19,8 @@ export function isSeen({ x, y, confidence }: Keypoint, size?: Size): boolean {
 }
 
 /** Keeps the limb joints that are seen, so that no counter can use one that is not. */
-export function readBody({ keypoints, ts, size }: PoseFrame): Body {
-  const body: Body = { ts, left: {}, right: {} };
+export function readBody({ keypoints, ts, size, angleError }: PoseFrame): Body {
+  const body: Body = { ts, error: angleError ?? NO_ANGLE_ERROR, left: {}, right: {} };
   for (const keypoint of keypoints) {
     const [side, joint] = keypoint.name.split('_') as [Side, LimbJoint];
     if (SIDES.includes(side) && isSeen(keypoint, size)) body[side][joint] = keypoint;

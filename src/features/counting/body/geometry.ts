@@ -1,7 +1,7 @@
 import type { Keypoint, Point } from '@/features/pose/types';
 import { clamp, mean } from '@/shared/math';
 
-type Position = Point & { z?: number };
+export type Position = Point & { z?: number };
 
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 
@@ -28,4 +28,13 @@ export function elevation(from: Position, to: Position): number {
 
 export function centre(points: Point[]): Point {
   return { x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) };
+}
+
+/** How far apart the ends of two like bones are at this angle, as a share of when straight. */
+export function spanOfAngle(degrees: number): number {
+  return Math.sin(degrees / 2 / DEGREES_PER_RADIAN);
+}
+
+export function angleForSpan(share: number): number {
+  return 2 * Math.asin(share) * DEGREES_PER_RADIAN;
 }

@@ -36,8 +36,10 @@ export const stand = (ms: number): Move => ({
 
 export interface Tempo {
   reps?: number;
-  /** For each rep. A tenth of it is spent at each end, so that a frame catches both exactly. */
+  /** For each rep. */
   ms?: number;
+  /** The share of that spent still at each end. A tenth lets a frame catch both ends exactly. */
+  rest?: number;
   /** More time at the bottom of each rep. */
   pauseMs?: number;
 }
@@ -52,11 +54,14 @@ interface Travel {
 export function repeat(
   postureAt: (value: number) => Posture,
   { from, bottom, top }: Travel,
-  { reps = 1, ms = 2000, pauseMs = 0 }: Tempo
+  { reps = 1, ms = 2000, rest = 0.1, pauseMs = 0 }: Tempo
 ): Move[] {
   const travel = (start: number, end: number, restMs: number): Move[] => [
-    { ms: ms * 0.4, at: (share) => ({ posture: postureAt(mix(start, end, ease(share))) }) },
-    hold(ms * 0.1 + restMs),
+    {
+      ms: ms * (0.5 - rest),
+      at: (share) => ({ posture: postureAt(mix(start, end, ease(share))) }),
+    },
+    hold(ms * rest + restMs),
   ];
   return Array.from({ length: reps }, (_, rep) => [
     ...travel(rep === 0 ? from : top, bottom, pauseMs),

@@ -1,7 +1,5 @@
 /** Fed whether something is true at each time, returns for how long it has been: 0 when not. */
-export type Spell = (isTrue: boolean, ts: number) => number;
-
-export function createSpell(): Spell {
+export function createDurationTimer(): (isTrue: boolean, ts: number) => number {
   let since: number | null = null;
   return (isTrue, ts) => {
     since = isTrue ? (since ?? ts) : null;
