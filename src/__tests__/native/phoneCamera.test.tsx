@@ -19,6 +19,10 @@ jest.mock('react-native-vision-camera', () => ({
   ...require('react-native-vision-camera/src/hooks/useFrameProcessor'),
 }));
 jest.mock('react-native-worklets-core', () => require('../support/fakePhoneCamera').workletsCore);
+jest.mock('react-native-reanimated', () => ({
+  SensorType: {},
+  useAnimatedSensor: () => ({ sensor: { get: () => ({ x: 0, y: -9.8, z: 0 }) } }),
+}));
 jest.mock('react-native-fast-tflite', () => require('../support/fakePhoneCamera').tflite);
 jest.mock('react-native-nitro-modules', () => require('../support/fakePhoneCamera').nitro);
 jest.mock(
