@@ -2,12 +2,12 @@ import { basename, resolve } from 'node:path';
 
 import { type Options, readOptions, USAGE } from './options';
 import { runJobs } from './pool';
-import { createTable } from './table';
+import { createTable, describeTries } from './table';
 
 const ERASE_LINE = '\r\x1b[K';
 const SECONDS_PER_LOGGED_PROGRESS = 30;
 
-async function countAll({ videos, json, fps, cache }: Options): Promise<void> {
+async function countAll({ videos, json, explain, fps, cache }: Options): Promise<void> {
   // npm runs scripts from the project's root, but the paths were typed where the user stands.
   const fromUser = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
   const table = createTable(videos.map((video) => basename(video)));
@@ -36,9 +36,12 @@ async function countAll({ videos, json, fps, cache }: Options): Promise<void> {
       console.error(`Cannot count ${video}: ${outcome.error}.`);
       process.exitCode = 1;
     } else if (json) {
-      console.log(JSON.stringify({ file: basename(video), ...outcome.tallies }));
+      const asked = (key: string, value: unknown) =>
+        key === 'tries' && !explain ? undefined : value;
+      console.log(JSON.stringify({ file: basename(video), ...outcome.tallies }, asked));
     } else {
       console.log(table.row(basename(video), outcome.tallies));
+      if (explain) describeTries(outcome.tallies).forEach((line) => console.log(line));
     }
   }
 }

@@ -4,17 +4,19 @@ import { MAX_FPS } from '@/features/pose/lib/pacing';
 
 const FPS_RANGE = { lowest: 4, highest: 60 };
 
-export const USAGE = `Usage: npm run count -- [--json] [--fps N] [--cache DIR] VIDEO...
+export const USAGE = `Usage: npm run count -- [--json] [--explain] [--fps N] [--cache DIR] VIDEO...
 
 Counts squats, pushups and plank seconds in each video, as the app would.
 
   --json       print one JSON line per video
+  --explain    list each try: when, how deep, and paid or the name of what refused it
   --fps N      examine at most N frames a second, ${FPS_RANGE.lowest} to ${FPS_RANGE.highest} (default ${MAX_FPS})
   --cache DIR  keep what the models found in DIR between runs`;
 
 export interface Options {
   videos: string[];
   json: boolean;
+  explain: boolean;
   help: boolean;
   fps: number;
   cache?: string;
@@ -27,6 +29,7 @@ export function readOptions(args: string[]): Options {
     allowPositionals: true,
     options: {
       json: { type: 'boolean', default: false },
+      explain: { type: 'boolean', default: false },
       help: { type: 'boolean', short: 'h', default: false },
       fps: { type: 'string', default: String(MAX_FPS) },
       cache: { type: 'string' },

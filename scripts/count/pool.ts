@@ -25,7 +25,8 @@ export function runJobs(jobs: Job[], onSecondPlayed: () => void): Promise<Outcom
   async function work(): Promise<void> {
     let worker: ChildProcess | undefined;
     for (let next = waiting.shift(); next; next = waiting.shift()) {
-      if (!worker?.connected) worker = fork(join(__dirname, 'worker.ts'));
+      if (!worker?.connected)
+        worker = fork(join(__dirname, 'worker.ts'), { serialization: 'advanced' });
       next.settle(await runOn(worker, next.job, onSecondPlayed));
     }
     if (worker?.connected) worker.disconnect();

@@ -1,3 +1,4 @@
+import type { Try } from '@/features/counting/types';
 import type { Attention, PoseFrame } from '@/features/pose/types';
 import { createCoach } from '@/features/session/lib/coach';
 import { type Notice, noticeOf } from '@/features/session/lib/status';
@@ -9,6 +10,7 @@ export interface Tally {
   heldSeconds: number;
   lostSight: [from: number, to: number][];
   notices: [from: number, to: number, words: string, kind: Notice['kind']][];
+  tries: Try[];
 }
 
 export type Tallies = Record<Exercise, Tally>;
@@ -41,11 +43,14 @@ export function createLoggedSession(exercise: Exercise): LoggedSession {
   const coach = createCoach(exercise, 0, 'active');
   const banners = createTimeline<[]>();
   const notices = createTimeline<[string, Notice['kind']]>();
+  // The stretch of a hold that is under way keeps changing, so each is read at the end.
+  const tries = new Set<Try>();
   let scene = coach.sceneAt(0);
   return {
     play(ts, pose) {
       if (pose) coach.see(pose, ts);
       scene = coach.sceneAt(ts);
+      if (scene.lastTry) tries.add(scene.lastTry);
       const notice = noticeOf(scene.status);
       banners.note(toSeconds(ts), scene.status.kind === 'lost' ? [] : null);
       notices.note(toSeconds(ts), notice && [notice.words, notice.kind]);
@@ -56,6 +61,11 @@ export function createLoggedSession(exercise: Exercise): LoggedSession {
       heldSeconds: scene.heldSeconds,
       lostSight: banners.spans,
       notices: notices.spans,
+      tries: [...tries].map((one) => ({
+        ...one,
+        from: toSeconds(one.from),
+        to: toSeconds(one.to),
+      })),
     }),
   };
 }

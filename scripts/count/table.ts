@@ -20,6 +20,17 @@ function line(name: string, cells: string[], nameWidth: number): string {
   return [name.normalize().padEnd(nameWidth), ...padded].join('  ');
 }
 
+/** One line for each try. Depth is the number that the exercise's rule tests. */
+export function describeTries(tallies: Tallies): string[] {
+  return Object.entries(tallies).flatMap(([exercise, { tries }]) =>
+    tries.map(({ from, to, depth, refusedBy }) => {
+      const when = `${from.toFixed(1)}-${to.toFixed(1)} s`;
+      const verdict = refusedBy ? `refused: ${refusedBy}` : 'paid';
+      return `  ${exercise.padEnd(6)} ${when.padStart(13)}  depth ${depth.toFixed(2).padStart(6)}  ${verdict}`;
+    })
+  );
+}
+
 export function createTable(names: string[]): {
   heading: string;
   row(name: string, tallies: Tallies): string;

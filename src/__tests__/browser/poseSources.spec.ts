@@ -17,14 +17,19 @@ for (const exercise of ['Squats', 'Pushups']) {
 test.describe("with Chromium's test pattern as the webcam", () => {
   test.use({ permissions: ['camera'] });
 
-  test('a model that fails to load says so, then loads and finds nobody', async ({
-    page,
-    context,
-  }) => {
-    await context.route('**/*.tflite', (route) => route.abort());
-    await startSession(page, 'Squats');
-    await expect(page.getByText("Body tracking didn't load")).toBeVisible();
-    await context.unroute('**/*.tflite');
-    await expect(page.getByRole('heading', { name: 'Get into view' })).toBeVisible();
-  });
+  const DOWNLOADS = { fails: (route) => route.abort(), hangs: () => {} };
+
+  for (const [trouble, handle] of Object.entries(DOWNLOADS)) {
+    test(`a model whose download ${trouble} says so, then loads and finds nobody`, async ({
+      page,
+      context,
+    }) => {
+      let troubled = true;
+      await context.route('**/*.tflite', (route) => (troubled ? handle(route) : route.continue()));
+      await startSession(page, 'Squats');
+      await expect(page.getByText("Body tracking didn't load")).toBeVisible({ timeout: 30_000 });
+      troubled = false;
+      await expect(page.getByRole('heading', { name: 'Get into view' })).toBeVisible();
+    });
+  }
 });

@@ -23,6 +23,18 @@ test.describe('six squats on video', () => {
   });
 });
 
+test.describe('six squats beside someone who was there first, doing curls', () => {
+  test.use({ clip: { name: 'squat-15', slowdown: 2.5, bystander: 'other-01' } });
+
+  test('the one who squats is paid', async ({ page }) => {
+    await startSession(page, 'Squats');
+    await expect(shown(page, 'Reps: 0')).toBeVisible();
+    await webcamReaches(page, 12.1 * 2.5);
+    await press(page, 'Finish');
+    await expectPaid(page, 6);
+  });
+});
+
 /** Runs in the page. Notes when the picture cuts to another scene, and when the banner changes. */
 function keepLog(banner) {
   const log = (window.log = { cuts: [], banners: [] });

@@ -92,6 +92,17 @@ if (!corpus) process.stderr.write('Skipping the counts of real video: CORPUS_DIR
     expect(count(args, { PATH: folder }).results).toEqual(results);
   });
 
+  test('--explain lists each try, and what refused it', () => {
+    const { stdout } = count(['--explain', '--cache', 'cache', clip('squat-15')]);
+    expect(stdout.match(/^ {2}squat +[\d.]+-[\d.]+ s {2}depth +[\d.]+ {2}paid$/gm)).toHaveLength(6);
+    expect(stdout).toMatch(/^ {2}plank .* refused: \w+$/m);
+  });
+
+  test('looks that are not in the cache are made from the video', () => {
+    const slower = ['--json', '--fps', '5', clip('squat-15')];
+    expect(count([...slower, '--cache', 'cache']).results).toEqual(count(slower).results);
+  });
+
   test('counts the same however a phone or a browser saved the video', () => {
     const saved = (name, ...args) => ffmpeg(name, '-i', clip('squat-18'), '-an', ...args);
     const sideways = join(folder, saved('sideways.mp4', '-vf', 'transpose=clock'));

@@ -15,12 +15,25 @@ const LEAD_IN_S = 20;
 /** Chromium loops the file, so this is the time that a test has for pressing Finish. */
 const LEAD_OUT_S = 30;
 
+/** With a bystander, the user is in the picture for only the end of the lead-in. */
+const BYSTANDER_ALONE_S = 15;
+
+const input = (name) => ['-i', join(CORPUS_DIR, 'clips', `${name}.mp4`)];
+
+/** Puts the middle of another clip beside the user's, playing from the start. */
+const besideBystander = (user) =>
+  `[0:v]${user},scale=-2:360,setsar=1,drawbox=c=gray:t=fill:enable='lt(t,${BYSTANDER_ALONE_S})'[user];` +
+  '[1:v]fps=30,crop=iw*0.24:ih:iw*0.35:0,scale=-2:360,setsar=1,loop=-1:300,setpts=N/30/TB[other];' +
+  '[other][user]hstack=shortest=1';
+
 /** Chromium plays an mjpeg file at 30 frames a second, from the moment that the camera opens. */
-function convert({ name, slowdown }, file) {
+function convert({ name, slowdown, bystander }, file) {
   const freeze = `start_mode=clone:start_duration=${LEAD_IN_S}:stop_mode=clone:stop_duration=${LEAD_OUT_S}`;
-  const filter = `setpts=${slowdown}*PTS,fps=30,tpad=${freeze}`;
-  const source = join(CORPUS_DIR, 'clips', `${name}.mp4`);
-  execFileSync('ffmpeg', ['-v', 'error', '-i', source, '-vf', filter, '-q:v', '3', file]);
+  const user = `setpts=${slowdown}*PTS,fps=30,tpad=${freeze}`;
+  const filming = bystander
+    ? [...input(bystander), '-filter_complex', besideBystander(user)]
+    : ['-vf', user];
+  execFileSync('ffmpeg', ['-v', 'error', ...input(name), ...filming, '-q:v', '3', file]);
 }
 
 export function skipWithoutCorpus() {
