@@ -139,6 +139,10 @@ test('someone too tall for a sideways phone is told to get down, not to tilt it'
   expect(lastNotice('pushup', stand(3000), low)).toBe('Get into view / Get down on the floor');
 });
 
+test('someone who has come into view is asked only to stay there', () => {
+  expect(lastNotice('squat', stand(400))).toBe('Get into view / Stay there');
+});
+
 test('a plank with no elbow in view is told so in placement', () => {
   const filming = { orientation: 'landscape', confidence: { elbow: 0.2 } };
   expect(lastNotice('plank', plank(3000), filming)).toBe('Get into view / Elbows out of view');
@@ -227,11 +231,11 @@ test('no frame, however broken, throws or leaves the screen without words', () =
   );
 });
 
-test('words are broken where that lets them be largest, and between sentences if at all', () => {
+test('words take two rows where that makes them larger, with a sentence to each', () => {
   const room = { width: 290, height: 80 };
   expect(fitWords('Go lower', 48, room)).toEqual({ text: 'Go lower', size: 48 });
   expect(fitWords('Stand all the way up', 48, room)).toEqual({
-    text: 'Stand all\nthe way up',
+    text: 'Stand all the way up',
     size: 40,
   });
   expect(fitWords('Hold broken. The 10 s start again', 48, room).text).toBe(

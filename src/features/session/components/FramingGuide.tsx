@@ -25,9 +25,10 @@ export function FramingGuide({ session, figureWidth }: Props) {
   const missing = useScene(session, (scene) => scene.missing);
   return (
     <>
-      <View style={[styles.frame, { borderColor: colors.text }]} />
+      {/* Grey shows against a white wall and a dark one. */}
+      <View style={[styles.frame, { borderColor: colors.muted }]} />
       <View style={styles.ghost} needsOffscreenAlphaCompositing>
-        <ExerciseFigure exercise={exercise} width={figureWidth} tone="text" />
+        <ExerciseFigure exercise={exercise} width={figureWidth} tone="muted" />
       </View>
       <View style={styles.joints}>
         {EXERCISE_RULES[exercise].placementJoints.map((joint) => {
@@ -62,7 +63,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderRadius: radius.card,
   },
-  ghost: { opacity: 0.35 },
+  ghost: { opacity: 0.45 },
   joints: {
     position: 'absolute',
     bottom: 0,

@@ -3,26 +3,23 @@ import type { Size } from '@/features/pose/types';
 /** A little over the mean width of Inter's bold letters, in font sizes. */
 const LETTER_WIDTH = 0.58;
 
-/** The ways to set the words in one row or two. Two sentences break only between them. */
-function waysToBreak(text: string): string[][] {
-  const gaps = [...text.matchAll(text.includes('. ') ? /\. /g : /. /g)];
-  return [[text], ...gaps.map(({ index }) => [text.slice(0, index + 1), text.slice(index + 2)])];
+interface FittedWords {
+  text: string;
+  size: number;
 }
 
-/** Breaks the words so that their type, up to `maxSize`, is as large as the room allows. */
-export function fitWords(
-  text: string,
-  maxSize: number,
-  room: Size
-): { text: string; size: number } {
-  const ways = waysToBreak(text).map((rows) => {
-    const letters = Math.max(...rows.map(({ length }) => length));
-    const size = Math.min(
-      maxSize,
-      room.width / (letters * LETTER_WIDTH),
-      room.height / rows.length
-    );
-    return { text: rows.join('\n'), size };
-  });
-  return ways.reduce((best, way) => (way.size > best.size ? way : best));
+/**
+ * The largest type, up to `maxSize`, at which the words fit the room in one row or two. Two
+ * sentences get a row each, and anything else is left to wrap.
+ */
+export function fitWords(text: string, maxSize: number, room: Size): FittedWords {
+  const sizeFor = (letters: number, rows: number): number =>
+    Math.min(maxSize, room.width / (letters * LETTER_WIDTH), room.height / rows);
+  const gaps = [...text.matchAll(text.includes('. ') ? /\. /g : /. /g)];
+  const longerRows = gaps.map(({ index }) => Math.max(index + 1, text.length - index - 2));
+  const inOneRow = sizeFor(text.length, 1);
+  const inTwoRows = sizeFor(Math.min(...longerRows), 2);
+  return inTwoRows > inOneRow
+    ? { text: text.replace('. ', '.\n'), size: inTwoRows }
+    : { text, size: inOneRow };
 }

@@ -88,7 +88,9 @@ export function chooseStatus(situation: Situation): Status {
   }
   if (camera.starting) return status('starting', 'Starting the camera');
   if (view.state === 'placing') {
-    return guided('placing', 'Get into view', findingLine(guidance, joints), guidance);
+    const found = guidance.cause === null && guidance.missing.length === 0;
+    const line = found ? 'Stay there' : findingLine(guidance, joints);
+    return guided('placing', 'Get into view', line, guidance);
   }
   if (view.state === 'countdown') {
     return guided('countdown', 'Get ready', warningLine(guidance), guidance);
