@@ -10,6 +10,7 @@ import {
 
 import type { PoseSource, PoseSourceProps, SourceFault } from '../types';
 import { usePoseProcessor } from './phone/usePoseProcessor';
+import { useTilt } from './phone/useTilt';
 import { useTurns } from './phone/useTurns';
 
 /** 4:3 uses the whole sensor, and anything larger would only be scaled down. */
@@ -26,7 +27,11 @@ const FAULTS: Partial<Record<CameraRuntimeError['code'], SourceFault>> = {
 function FrontCamera({ device, ...props }: PoseSourceProps & { device: CameraDevice }) {
   const { turns, onScreenTurned, onPhoneTurned } = useTurns();
   const format = useCameraFormat(device, FORMAT);
-  const frameProcessor = usePoseProcessor(device, turns, props);
+  const tiltAt = useTilt();
+  const frameProcessor = usePoseProcessor(device, turns, {
+    ...props,
+    onFrame: (frame) => props.onFrame({ ...frame, tilt: tiltAt(frame.ts) }),
+  });
   return (
     <Camera
       style={StyleSheet.absoluteFill}
