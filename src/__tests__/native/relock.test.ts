@@ -163,16 +163,56 @@ describe('on the next foreground', () => {
     expectRelockIn(5 * MINUTE);
   });
 
-  test('a reboot with the clock set back has given no recorded time back', async () => {
+  test.each([
+    ['to before the last check', -HOUR],
+    ['to just after it, but too soon for the time since the reboot', -2 * MINUTE],
+  ])('a reboot with the clock set back %s has ended the unlock', async (_name, ms) => {
     await startUnlock(10);
-    phone.sleep(3 * MINUTE);
-    await foreground();
-    phone.moveClock(-HOUR);
+    phone.sleep(MINUTE);
     phone.reboot();
     forgetMemory();
     phone.sleep(2 * MINUTE);
+    phone.moveClock(ms);
     await foreground();
-    expectRelockIn(5 * MINUTE);
+    expect(phone.isShielded(APP)).toBe(true);
+    expect(storedMinutes()).toBe(290);
+  });
+
+  test('so has a reboot that left uptime higher than at the last check', async () => {
+    phone.reboot();
+    phone.sleep(30 * SECOND);
+    await startUnlock(10);
+    phone.sleep(9 * MINUTE);
+    phone.moveClock(-HOUR);
+    phone.reboot();
+    forgetMemory();
+    phone.sleep(MINUTE);
+    await foreground();
+    expect(phone.isShielded(APP)).toBe(true);
+    expect(storedMinutes()).toBe(290);
+  });
+
+  test.each([
+    ['the app has run throughout', () => phone.reboot(), () => {}],
+    ['the phone has been on for long', () => {}, forgetMemory],
+  ])('a clock set back has cost nothing when %s', async (_name, before, after) => {
+    before();
+    await startUnlock(10);
+    phone.sleep(3 * MINUTE);
+    phone.moveClock(-HOUR);
+    after();
+    await foreground();
+    expectRelockIn(7 * MINUTE);
+  });
+
+  test('a clock that has only drifted over a reboot has cost nothing', async () => {
+    await startUnlock(10);
+    phone.reboot();
+    forgetMemory();
+    phone.sleep(2 * MINUTE);
+    phone.moveClock(-3 * SECOND);
+    await foreground();
+    expectRelockIn(8 * MINUTE);
   });
 
   test('lost monitors are registered again, for the time that is left', async () => {
@@ -193,13 +233,15 @@ describe('on the next foreground', () => {
     expect(storedMinutes()).toBe(296);
   });
 
-  test('an unlock that the system ended early is refunded', async () => {
+  test('an unlock that the system has relocked is not refunded, whatever the clocks say', async () => {
     await startUnlock(10);
-    phone.sleep(2 * MINUTE);
-    phone.deviceActivity.blockSelection({ activitySelectionId: 'blocked' });
+    phone.sleep(11 * MINUTE);
+    phone.moveClock(-10 * MINUTE);
+    phone.reboot();
+    forgetMemory();
     await foreground();
     expect(ledger.get().unlock).toBeNull();
-    expect(storedMinutes()).toBe(298);
+    expect(storedMinutes()).toBe(290);
   });
 
   test('unreadable data leaves paid time open, and relocks after it', async () => {

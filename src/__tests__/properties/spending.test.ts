@@ -5,6 +5,7 @@ import { relockNow, startUnlock } from '@/features/blocking/unlock';
 
 import { fakeScreenTime as phone } from '../support/fakeScreenTime';
 import { fakeStorage } from '../support/fakeStorage';
+import { forgetMemory } from '../support/forgetfulZustand';
 import { APP, foreground, startLockedPhone, storedMinutes } from '../support/lockedPhone';
 import { fillDisk, freeDisk, idle, killedAtStep } from '../support/process';
 
@@ -28,7 +29,8 @@ const steps = fc.array(
     tagged('relock', { mishap }),
     tagged('foreground', { mishap }),
     { weight: 3, arbitrary: tagged('wait', { seconds: fc.integer({ min: 1, max: 200 }) }) },
-    tagged('moveClock', { minutes: fc.constantFrom(-60, -2, 2, 60) }),
+    { weight: 2, arbitrary: tagged('moveClock', { minutes: fc.constantFrom(-120, -2, 2, 60) }) },
+    { weight: 2, arbitrary: tagged('reboot') },
     tagged('callbacks', { delays: fc.constantFrom([], [3 * SECOND], [SECOND, 50 * SECOND]) })
   ),
   { minLength: 5, maxLength: 30 }
@@ -38,9 +40,22 @@ const charge = (paid, openMs) =>
   Math.min(paid, Math.max(1, Math.ceil((openMs - 10 * SECOND) / MINUTE)));
 
 /**
+ * Whether a phone that nobody had meddled with could show these clocks after the last saved check:
+ * one that rebooted since, or one that has been on for too long to have.
+ */
+function clocksLookHonest() {
+  const { endsAt, remainingMs, uptimeMs } = fakeStorage.get('ledger').unlock;
+  const uptimeNowMs = phone.clock.uptimeMs();
+  const wallPassedMs = Date.now() - (Date.parse(endsAt) - remainingMs);
+  const neededMs = uptimeNowMs < uptimeMs ? uptimeNowMs : uptimeNowMs - uptimeMs;
+  return wallPassedMs >= neededMs - 5 * SECOND || uptimeNowMs >= Math.max(uptimeMs, remainingMs);
+}
+
+/**
  * Keeps its own account of what the user is owed, from how long the app could really be opened.
- * That account is exact but for two cases, where it allows a range:
- * - a clock set forward during an unlock may use it up;
+ * That account is exact but for three cases, where it allows a range:
+ * - a clock set forward during an unlock may use it up, as may one set back after a reboot;
+ * - a reboot that leaves both clocks looking honest hides the time that they cannot show;
  * - a kill between the shield and its note, two calls in a row, may favour the user.
  */
 async function play(script) {
@@ -48,12 +63,15 @@ async function play(script) {
   const owed = { least: STARTING_MINUTES, most: STARTING_MINUTES };
   let unlock = null;
   let sessions = 0;
+  let hasRebooted = false;
 
   const isOpen = () => !phone.isShielded(APP);
+  const provenOpenMs = () => unlock.openMs - unlock.hiddenMs;
   function closeIfShielded() {
     if (!unlock || isOpen()) return;
-    owed.least -= unlock.clockWentForward ? unlock.paid : charge(unlock.paid, unlock.openMs);
-    owed.most -= unlock.noteIsTorn ? 0 : charge(unlock.paid, unlock.openMs);
+    const mayBeUsedUp = unlock.clockWentForward || (hasRebooted && unlock.setBackMs > 0);
+    owed.least -= mayBeUsedUp ? unlock.paid : charge(unlock.paid, unlock.openMs);
+    owed.most -= unlock.noteIsTorn ? 0 : charge(unlock.paid, provenOpenMs());
     unlock = null;
   }
 
@@ -62,11 +80,12 @@ async function play(script) {
     closeIfShielded();
     if (name === 'resetBlocks') {
       const { id, minutesSpent } = fakeStorage.get('ledger').unlock;
-      unlock = { id, paid: minutesSpent, openMs: 0 };
+      unlock = { id, paid: minutesSpent, openMs: 0, setBackMs: 0, hiddenMs: 0 };
     }
   };
 
   async function suffer({ type, step }, task) {
+    if (unlock?.sawReboot && clocksLookHonest()) unlock.hiddenMs = unlock.setBackMs;
     if (type === 'fullDisk') fillDisk();
     phone.refuses = () => type === 'refusedSchedule';
     if (type === 'kill') await killedAtStep(step, task);
@@ -80,7 +99,7 @@ async function play(script) {
     unlock.noteIsTorn = note?.unlockId !== unlock.id || 'unusedMs' in note;
     expect(!unlock.noteIsTorn || type === 'kill').toBe(true);
     if (type !== 'kill') {
-      expect(unlock.openMs).toBeLessThan(unlock.paid * MINUTE);
+      expect(provenOpenMs()).toBeLessThan(unlock.paid * MINUTE);
       unlock.clockWentBack = false;
     }
   }
@@ -115,17 +134,26 @@ async function play(script) {
         unlock.openMs += SECOND;
         const overMs = unlock.openMs - unlock.paid * MINUTE;
         if (isOpen() && !unlock.clockWentBack && !unlock.lostCallback) {
-          expect(overMs).toBeLessThan(5 * SECOND);
+          expect(overMs - unlock.hiddenMs).toBeLessThan(5 * SECOND);
         }
         if (!isOpen() && !unlock.clockWentForward) expect(overMs).toBeGreaterThanOrEqual(0);
         closeIfShielded();
       }
     },
     moveClock({ minutes }) {
-      if (unlock && minutes < 0) unlock.clockWentBack = true;
+      if (unlock && minutes < 0) {
+        unlock.clockWentBack = true;
+        unlock.setBackMs -= minutes * MINUTE;
+      }
       if (unlock && minutes > 0) unlock.clockWentForward = true;
       phone.moveClock(minutes * MINUTE);
       closeIfShielded();
+    },
+    reboot() {
+      hasRebooted = true;
+      if (unlock) unlock.sawReboot = true;
+      phone.reboot();
+      forgetMemory();
     },
     callbacks({ delays }) {
       phone.deliver = () => {
@@ -170,4 +198,20 @@ test.each(['spend', 'relock'])('a kill before any step of a %s costs no minute',
     ];
     await play([...(type === 'relock' ? opening : []), killed, { type: 'wait', seconds: 400 }]);
   }
+});
+
+test('no order of using the time, setting the clock back hours and rebooting gains any', async () => {
+  const fine = { mishap: { type: 'none' } };
+  const meddling = fc.oneof(
+    tagged('wait', { seconds: fc.integer({ min: 20, max: 400 }) }),
+    tagged('moveClock', { minutes: fc.constant(-120) }),
+    tagged('reboot'),
+    fc.constantFrom({ type: 'foreground', ...fine }, { type: 'spend', minutes: 10, ...fine })
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(meddling, { minLength: 3, maxLength: 8 }), async (script) => {
+      await play([{ type: 'spend', minutes: 10, ...fine }, ...script]);
+    }),
+    { numRuns: 150 }
+  );
 });

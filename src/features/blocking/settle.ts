@@ -1,3 +1,5 @@
+import { create } from 'zustand';
+
 import { fileHistorySoon } from '@/features/balance/history';
 import { ledger } from '@/features/balance/ledger';
 import { withUnlockClosed, withUnlockUndone } from '@/features/balance/lib/spending';
@@ -14,7 +16,16 @@ const SCHEDULE_TOLERANCE_MS = 2000;
 
 const inOrder = createQueue();
 
-export const readClocks = (): ClockReading => ({ wallMs: Date.now(), uptimeMs: uptimeMs() });
+const checkedUnlockId = create<string | null>(() => null);
+
+export function readClocks(): ClockReading {
+  return { wallMs: Date.now(), uptimeMs: uptimeMs(), checkedUnlockId: checkedUnlockId.getState() };
+}
+
+/** For once the unlock has been saved with this run's reading of the clocks. */
+export function noteChecked({ id }: ActiveUnlock): void {
+  checkedUnlockId.setState(id);
+}
 
 /** All work on the shield goes through here, one task at a time. */
 export function withShield<T>(task: () => Promise<T>): Promise<T> {
@@ -58,6 +69,7 @@ async function keepOpen(unlock: ActiveUnlock): Promise<void> {
     }
   }
   await ledger.update((current) => ({ ...current, unlock }));
+  noteChecked(unlock);
 }
 
 /**
@@ -65,17 +77,20 @@ async function keepOpen(unlock: ActiveUnlock): Promise<void> {
  * lost callback left them. The shield is right even when this rejects because a save failed.
  */
 export async function settle(): Promise<void> {
-  screenTime.setSelection(selections.get().current?.tokens ?? null);
+  const selection = selections.get().current;
+  screenTime.setSelection(selection?.tokens ?? null);
   const { unlock } = ledger.get();
   if (!unlock) return lockAndStandDown();
 
   const lastNote = screenTime.readNote();
   const note = lastNote?.unlockId === unlock.id ? lastNote : null;
+  // The system relocks only when the time is up, whatever the clocks have been set to since.
+  if (screenTime.isShieldUp()) return note ? closeUnlock(unlock, note.unusedMs ?? 0) : undoUnlock();
+
   const now = readClocks();
   const leftMs = remainingMs(unlock, now);
-  if (screenTime.isShieldUp()) {
-    return note ? closeUnlock(unlock, note.unusedMs ?? leftMs) : undoUnlock();
-  }
+  const isNothingToBlock = !selection || selection.voided;
+  if (isNothingToBlock) return closeUnlock(unlock, note?.unusedMs ?? leftMs);
   if (leftMs === 0) return closeUnlock(unlock, 0);
   screenTime.writeNote({ unlockId: unlock.id });
   return keepOpen(checkedUnlock(unlock, now));

@@ -5,7 +5,15 @@ import { withUnlockPaid } from '@/features/balance/lib/spending';
 
 import { newUnlock, remainingMs } from './lib/unlockTime';
 import { screenTime } from './platform/screenTime';
-import { closeUnlock, lock, readClocks, settle, undoUnlock, withShield } from './settle';
+import {
+  closeUnlock,
+  lock,
+  noteChecked,
+  readClocks,
+  settle,
+  undoUnlock,
+  withShield,
+} from './settle';
 
 /**
  * Pays, has the system schedule the relock, and only then lifts the shield. Does nothing during
@@ -19,6 +27,7 @@ export function startUnlock(minutes: number): Promise<void> {
 
     const unlock = newUnlock(randomUUID(), minutes, readClocks());
     await ledger.update((current) => withUnlockPaid(current, unlock));
+    noteChecked(unlock);
     try {
       await screenTime.scheduleRelock(Date.parse(unlock.endsAt));
     } catch {

@@ -1,16 +1,32 @@
 import { MINUTE_MS } from '@/features/balance/lib/spending';
 import type { ActiveUnlock } from '@/features/balance/types';
 
+// The wall clock can fall this far behind uptime without anyone setting it.
+const CLOCK_DRIFT_MS = 5000;
+
 export interface ClockReading {
   wallMs: number;
   uptimeMs: number;
+  /** The unlock whose last check this run of the app saved, which rules out a reboot since. */
+  checkedUnlockId: string | null;
 }
 
-/** Whichever clock says that more time has passed is believed, so neither can extend an unlock. */
+/** Uptime need not be lower after a reboot, if the last check came soon after an earlier one. */
+function mayHaveRebooted(unlock: ActiveUnlock, now: ClockReading): boolean {
+  if (now.uptimeMs < unlock.uptimeMs) return true;
+  return now.checkedUnlockId !== unlock.id && now.uptimeMs < unlock.remainingMs;
+}
+
+/**
+ * Whichever clock says that more time has passed is believed, so neither can extend an unlock.
+ * After both a reboot and a clock set back, neither can show that any time is left.
+ */
 export function remainingMs(unlock: ActiveUnlock, now: ClockReading): number {
-  const hasRebooted = now.uptimeMs < unlock.uptimeMs;
-  const byUptime = unlock.remainingMs - (now.uptimeMs - (hasRebooted ? 0 : unlock.uptimeMs));
+  const uptimePassedMs = now.uptimeMs - (now.uptimeMs < unlock.uptimeMs ? 0 : unlock.uptimeMs);
+  const byUptime = unlock.remainingMs - uptimePassedMs;
   const byWallClock = Date.parse(unlock.endsAt) - now.wallMs;
+  const wasSetBack = byWallClock > byUptime + CLOCK_DRIFT_MS;
+  if (wasSetBack && mayHaveRebooted(unlock, now)) return 0;
   return Math.max(0, Math.min(byUptime, byWallClock));
 }
 
