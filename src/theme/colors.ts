@@ -8,8 +8,11 @@ export const darkColors = {
   /** Actions. */
   accent: '#2DD4BF',
   onAccent: '#04201D',
-  /** Only what was earned. */
+  /** Only what was earned: its digits, the ground behind them, and its shapes with their edge. */
   earned: '#E3BE4A',
+  behindEarned: 'transparent',
+  gold: '#E3BE4A',
+  goldEdge: '#E3BE4A',
   /** Lost sight. */
   warning: '#FBBF24',
   onWarning: '#1C1402',
@@ -31,7 +34,11 @@ export const lightColors: Colors = {
   muted: '#52525B',
   accent: '#0E6F68',
   onAccent: '#FFFFFF',
-  earned: '#80600A',
+  // A gold that is dark enough to read on white looks brown, so here the gold is behind the digits.
+  earned: '#2B2100',
+  behindEarned: '#F9D457',
+  gold: '#F9D457',
+  goldEdge: '#B8860B',
   warning: '#92400E',
   onWarning: '#FFFFFF',
   fault: '#B91C1C',

@@ -1,7 +1,9 @@
+import { create } from 'zustand';
+
 import { createQueue } from '@/shared/queue';
 import { isCount, shape } from '@/shared/storage/guards';
 import { readRecord, writeRecord } from '@/shared/storage/records';
-import { createStoredValue } from '@/shared/storage/storedValue';
+import { createStoredValue, eraseStoredValues } from '@/shared/storage/storedValue';
 
 import { ledger } from './ledger';
 import { isHistoryEntries } from './lib/guards';
@@ -16,6 +18,16 @@ interface HistoryPage {
   /** Newest first. */
   entries: HistoryEntry[];
 }
+
+/** An entry, and the page to delete it from. */
+export interface HistoryItem {
+  pageNumber: number;
+  entry: HistoryEntry;
+}
+
+/** Goes up whenever history changes, for what shows it to read it again. */
+export const useHistoryRevision = create(() => 0);
+const noteChange = (): void => useHistoryRevision.setState((revision) => revision + 1);
 
 const newestPage = createStoredValue<HistoryPage>({
   key: 'history',
@@ -40,6 +52,7 @@ async function fileEntry(entry: HistoryEntry): Promise<void> {
     ...current,
     unfiled: current.unfiled.filter(({ id }) => id !== entry.id),
   }));
+  noteChange();
 }
 
 async function fileUnfiled(): Promise<void> {
@@ -64,13 +77,44 @@ export function readHistoryPage(number?: number): Promise<HistoryPage> {
   });
 }
 
+/**
+ * Reads whole pages, newest first, until there is enough or no more. `nextPage` is where to read on
+ * from, and is -1 at the end.
+ */
+export async function readHistoryUntil(
+  isEnough: (items: HistoryItem[]) => boolean,
+  fromPage?: number
+): Promise<{ items: HistoryItem[]; nextPage: number }> {
+  const items: HistoryItem[] = [];
+  let nextPage = fromPage;
+  do {
+    const { number, entries } = await readHistoryPage(nextPage);
+    items.push(...entries.map((entry) => ({ pageNumber: number, entry })));
+    nextPage = number - 1;
+  } while (nextPage >= 0 && !isEnough(items));
+  return { items, nextPage };
+}
+
 export function deleteHistoryEntry(pageNumber: number, id: string): Promise<void> {
   const without = (entries: HistoryEntry[]) => entries.filter((entry) => entry.id !== id);
   return inOrder(async () => {
+    await ledger.update((current) =>
+      current.lastDeposit?.id === id ? { ...current, lastDeposit: null } : current
+    );
     if ((await newestPage.load()).number === pageNumber) {
       await newestPage.update((page) => ({ ...page, entries: without(page.entries) }));
     } else {
       await writeRecord(pageKey(pageNumber), without(await readFullPage(pageNumber)));
     }
+    noteChange();
+  });
+}
+
+/** Erases the pages, damaged or not. Entries that were waiting to be filed start the new history. */
+export function resetHistory(): Promise<void> {
+  return inOrder(async () => {
+    await ledger.update((current) => ({ ...current, lastDeposit: null }));
+    await eraseStoredValues((key) => key.split('.')[0] === 'history');
+    noteChange();
   });
 }

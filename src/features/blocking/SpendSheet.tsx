@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ledger } from '@/features/balance/ledger';
@@ -67,9 +68,13 @@ export function SpendSheet() {
         </>
       )}
       <Failure message={failure} />
+      {max < 1 && (
+        <Button label="Earn minutes" icon="arm-flex" onPress={() => router.replace('/earn')} />
+      )}
       <Button
         label="Unlock"
         icon="lock-open-variant"
+        kind={max < 1 ? 'secondary' : 'primary'}
         disabled={obstacle !== null}
         busy={isUnlocking}
         onPress={() => run(unlock)}

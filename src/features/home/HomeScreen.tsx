@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 import { ledger } from '@/features/balance/ledger';
 import { PreviewApps } from '@/features/blocking/components/PreviewApps';
 import { ShieldCard } from '@/features/blocking/components/ShieldCard';
+import { SpendButton } from '@/features/blocking/components/SpendButton';
 import { useScreenTimeAccess } from '@/features/blocking/shield';
+import { OwedNotice } from '@/features/session/components/OwedNotice';
 import { formatTenths } from '@/shared/format';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
@@ -12,6 +14,8 @@ import { Figure } from '@/shared/ui/Figure';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
 import { space } from '@/theme/spacing';
+
+import { Week } from './components/Week';
 
 export function HomeScreen() {
   const balanceTenths = ledger.useValue((value) => value.balanceTenths);
@@ -26,21 +30,14 @@ export function HomeScreen() {
           onPress={() => router.navigate('/settings')}
         />
       }
-      footer={
+      pinned={
         <>
           <Button label="Earn minutes" icon="arm-flex" onPress={() => router.navigate('/earn')} />
-          {canEverSpend && (
-            <Button
-              label="Spend minutes"
-              icon="lock-open-variant"
-              kind="secondary"
-              onPress={() => router.navigate('/spend')}
-            />
-          )}
-          <PreviewApps />
+          {canEverSpend && <SpendButton />}
         </>
       }
     >
+      <OwedNotice />
       <Card style={styles.balance}>
         <Figure
           label="Balance"
@@ -49,12 +46,14 @@ export function HomeScreen() {
           tone="earned"
           size="hero"
         />
+        <Week />
       </Card>
       <ShieldCard />
+      <PreviewApps />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  balance: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.lg },
+  balance: { flexGrow: 1, maxHeight: 400, gap: space.sm + space.xs },
 });

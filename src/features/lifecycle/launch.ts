@@ -1,7 +1,9 @@
 import { recoverSession } from '@/features/balance/deposits';
 import { fileHistorySoon } from '@/features/balance/history';
+import { ledger } from '@/features/balance/ledger';
 import { rates } from '@/features/balance/rates';
 import { reconcileBlocking } from '@/features/blocking/shield';
+import { oweSession } from '@/features/session/banking';
 import { statsService } from '@/features/stats/stats';
 import { loadEntitlement, refreshEntitlement } from '@/features/subscription/entitlement';
 import { formatTenths } from '@/shared/format';
@@ -13,7 +15,7 @@ export async function loadSavedData(): Promise<void> {
   await Promise.all([reconcileBlocking(), preferences.load(), rates.load(), loadEntitlement()]);
 }
 
-/** Pays the session that a kill left open. Resolves with what to tell the user, if anything. */
+/** Pays the session that a kill left open, or else owes it. Resolves with what to tell the user. */
 async function payInterruptedSession(): Promise<string | null> {
   try {
     const paid = await recoverSession();
@@ -22,7 +24,9 @@ async function payInterruptedSession(): Promise<string | null> {
       `Your last session was cut short. The ${formatTenths(paid.earnedTenths)} min you earned are in your balance.`
     );
   } catch {
-    return 'The reps from your last session are safe, but could not be added to your balance yet. Free some storage, then quit the app and open it again.';
+    const { openSession } = ledger.get();
+    if (openSession) await oweSession(openSession);
+    return null;
   }
 }
 

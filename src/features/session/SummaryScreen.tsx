@@ -1,9 +1,13 @@
 import { Redirect } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ledger } from '@/features/balance/ledger';
 import { earnedTenths } from '@/features/balance/lib/earning';
-import { EXERCISE_NAMES, isHeld } from '@/shared/exercises';
+import { spendableMinutes } from '@/features/balance/lib/spending';
+import { SpendButton } from '@/features/blocking/components/SpendButton';
+import { useBlockingStatus } from '@/features/blocking/hooks/useBlockingStatus';
+import { whyNotSpend } from '@/features/blocking/lib/status';
+import { EXERCISE_NAMES, isHeld, PLANK_SECONDS_PER_REP } from '@/shared/exercises';
 import { formatRate, formatTenths } from '@/shared/format';
 import { goHome } from '@/shared/navigation';
 import { Button } from '@/shared/ui/Button';
@@ -14,37 +18,38 @@ import { Screen } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
 import { space } from '@/theme/spacing';
 
-import { payUnpaid, useBanking } from './banking';
+import { useBanking } from './banking';
 import { ExerciseFigure } from './components/ExerciseFigure';
+import { OwedNotice } from './components/OwedNotice';
 import { SETUPS } from './lib/setups';
 
 const FIGURE_WIDTH = 140;
+/** A shorter screen has room for the numbers only. */
+const MIN_HEIGHT_FOR_FIGURE = 700;
 
 export function SummaryScreen() {
   const { finished, unpaid, failure } = useBanking();
   const { balanceTenths, lastDeposit } = ledger.useValue((value) => value);
+  const status = useBlockingStatus();
+  const { height } = useWindowDimensions();
   // After a reload or from a link, there is only the ledger to go by.
   const session = finished ?? lastDeposit;
   if (!session) return <Redirect href="/" />;
 
   const { exercise, reps, heldSeconds, rateTenths } = session;
-  const owed = unpaid.length > 0;
-  const failed = owed && failure !== null;
+  const isUnpaid = failure !== null && unpaid.some(({ id }) => id === session.id);
+  const unpaidSeconds = isHeld(exercise) ? heldSeconds - reps * PLANK_SECONDS_PER_REP : 0;
   return (
     <Screen
       title={finished ? 'Summary' : 'Your last session'}
-      footer={<Button label="Done" kind={failed ? 'secondary' : 'primary'} onPress={goHome} />}
+      pinned={
+        <>
+          {whyNotSpend(status, spendableMinutes(balanceTenths)) === null && <SpendButton />}
+          <Button label="Done" onPress={goHome} />
+        </>
+      }
     >
-      {failed && (
-        <Notice
-          tone="fault"
-          icon="content-save-alert"
-          title="Not in your balance yet"
-          message={`${failure} Keep the app open until these minutes are in.`}
-        >
-          <Button label="Try again" onPress={payUnpaid} />
-        </Notice>
-      )}
+      <OwedNotice />
       {finished?.unattended && (
         <Notice
           icon="eye-off-outline"
@@ -55,14 +60,24 @@ export function SummaryScreen() {
       {reps === 0 && (
         <Notice
           icon="lightbulb-on-outline"
-          title={heldSeconds > 0 ? 'A rep is 10 s without a break' : 'No reps were counted'}
+          title={
+            heldSeconds > 0
+              ? `A rep is ${PLANK_SECONDS_PER_REP} s without a break`
+              : 'No reps were counted'
+          }
           message={`${SETUPS[exercise].placement}\nBegin when the countdown ends.`}
         />
       )}
       <Card style={styles.result}>
-        <ExerciseFigure exercise={exercise} width={FIGURE_WIDTH} tone={reps ? 'accent' : 'muted'} />
+        {height >= MIN_HEIGHT_FOR_FIGURE && (
+          <ExerciseFigure
+            exercise={exercise}
+            width={FIGURE_WIDTH}
+            tone={reps ? 'accent' : 'muted'}
+          />
+        )}
         <Figure
-          label={failed ? 'Earned' : 'Deposited'}
+          label={isUnpaid ? 'Earned' : 'Deposited'}
           value={formatTenths(earnedTenths(session))}
           unit="min"
           tone={reps ? 'earned' : 'muted'}
@@ -71,6 +86,12 @@ export function SummaryScreen() {
         <Text tone="muted" centered>
           {EXERCISE_NAMES[exercise]} at {formatRate(exercise, rateTenths)}
         </Text>
+        {reps > 0 && unpaidSeconds > 0 && (
+          <Text variant="caption" tone="muted" centered>
+            {heldSeconds - unpaidSeconds} s paid. The other {unpaidSeconds} s did not, because a rep
+            is {PLANK_SECONDS_PER_REP} s without a break.
+          </Text>
+        )}
       </Card>
       <View style={styles.figures}>
         <Card style={styles.figure}>
@@ -81,7 +102,7 @@ export function SummaryScreen() {
             <Figure label="Held" value={String(heldSeconds)} unit="s" />
           </Card>
         )}
-        {!owed && (
+        {unpaid.length === 0 && (
           <Card style={styles.figure}>
             <Figure
               label="New balance"
@@ -102,8 +123,8 @@ const styles = StyleSheet.create({
     maxHeight: 440,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: space.lg,
+    gap: space.sm,
   },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  figure: { flexGrow: 1, flexBasis: 128 },
+  figure: { flexGrow: 1, flexBasis: 'auto' },
 });

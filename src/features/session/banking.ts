@@ -58,13 +58,23 @@ export function saveRep(session: OpenSession): Promise<void> {
   return writeAfter(useBanking.getState().unpaid, () => saveProgress(session));
 }
 
-export function bankSession(session: OpenSession, unattended: boolean): Promise<void> {
-  useBanking.setState(({ unpaid }) => ({
-    finished: { ...session, unattended },
-    unpaid: session.reps > 0 ? [...unpaid, session] : unpaid,
-    failure: null,
-  }));
+/** Owes a session its minutes until they are in the balance. */
+export function oweSession(session: OpenSession): Promise<void> {
+  if (session.reps > 0) useBanking.setState(({ unpaid }) => ({ unpaid: [...unpaid, session] }));
   return payUnpaid();
+}
+
+export function bankSession(session: OpenSession, unattended: boolean): Promise<void> {
+  useBanking.setState({ finished: { ...session, unattended }, failure: null });
+  return oweSession(session);
+}
+
+/** For a session deleted from history, which was paid and must not be shown or paid again. */
+export function forgetSession(id: string): void {
+  useBanking.setState(({ finished, unpaid }) => ({
+    finished: finished?.id === id ? null : finished,
+    unpaid: unpaid.filter((session) => session.id !== id),
+  }));
 }
 
 /** For a reset, which a deposit that is still being retried must not outlive. */

@@ -1,89 +1,60 @@
-import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-
 import { ledger } from '@/features/balance/ledger';
+import { ResetButton } from '@/features/lifecycle/components/ResetButton';
+import { StatsSwitch } from '@/features/stats/components/StatsSwitch';
+import { LegalLinks } from '@/features/subscription/components/LegalLinks';
+import { SubscriptionCard } from '@/features/subscription/components/SubscriptionCard';
+import { entitlementService } from '@/features/subscription/services/entitlementService';
+import { EXERCISES } from '@/shared/exercises';
+import { formatTenths } from '@/shared/format';
 import { goBack } from '@/shared/navigation';
-import { attempt } from '@/shared/ui/attempt';
-import { Button } from '@/shared/ui/Button';
-import { ConfirmDialog } from '@/shared/ui/ConfirmDialog';
-import { Notice } from '@/shared/ui/Notice';
+import { preferences, setPreferences } from '@/shared/preferences';
+import { Card } from '@/shared/ui/Card';
 import { Screen } from '@/shared/ui/Screen';
-import { space } from '@/theme/spacing';
+import { SwitchRow } from '@/shared/ui/SwitchRow';
 
-import { HistoryRow } from './components/HistoryRow';
+import { BlockedAppsRow } from './components/BlockedAppsRow';
+import { LatestHistory } from './components/LatestHistory';
+import { RateStepper } from './components/RateStepper';
 import { Section } from './components/Section';
-import { SettingsSections } from './components/SettingsSections';
-import { type HistoryItem, useHistory } from './hooks/useHistory';
-import { describeActiveUnlock, describeEntry } from './lib/historyWording';
 
-/** One virtualised list: the settings are its header and the history is its rows. */
 export function SettingsScreen() {
-  const { items, failure, loadMore, remove } = useHistory();
-  const unlock = ledger.useValue((value) => value.unlock);
-  const [toDelete, setToDelete] = useState<HistoryItem | null>(null);
-
-  function confirmDelete(item: HistoryItem) {
-    setToDelete(null);
-    void attempt(remove(item));
-  }
-
+  const spokenCues = preferences.useValue((value) => value.spokenCues);
+  const balanceTenths = ledger.useValue((value) => value.balanceTenths);
   return (
-    <Screen title="Settings" onBack={goBack} ownScrolling>
-      <FlatList
-        testID="settings-list"
-        data={items}
-        keyExtractor={({ entry }) => entry.id}
-        onEndReached={loadMore}
-        windowSize={7}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <>
-            <SettingsSections />
-            <Section title="History">
-              {unlock && <HistoryRow {...describeActiveUnlock(unlock)} />}
-              {items?.length === 0 && !unlock && !failure && (
-                <Notice
-                  icon="history"
-                  title="No history yet"
-                  message="Earn or spend some minutes and they will be listed here."
-                />
-              )}
-            </Section>
-          </>
-        }
-        renderItem={({ item }) => (
-          <HistoryRow
-            {...describeEntry(item.entry)}
-            earned={item.entry.kind === 'session'}
-            onDelete={() => setToDelete(item)}
+    <Screen title="Settings" onBack={goBack}>
+      <Section title="Exchange rates">
+        <Card>
+          {EXERCISES.map((exercise) => (
+            <RateStepper key={exercise} exercise={exercise} />
+          ))}
+        </Card>
+      </Section>
+      <Section title="Blocking">
+        <BlockedAppsRow />
+      </Section>
+      <Section title="Preferences">
+        <Card>
+          <SwitchRow
+            label="Spoken cues"
+            description="Hear the countdown, each rep and when the camera loses you."
+            value={spokenCues}
+            onSave={(value) => setPreferences({ spokenCues: value })}
           />
-        )}
-        ListFooterComponent={
-          failure ? (
-            <Notice
-              tone="fault"
-              icon="database-alert-outline"
-              title="Some history cannot be shown"
-              message={`${failure} Your balance is not affected.`}
-            >
-              <Button label="Try again" kind="secondary" onPress={loadMore} />
-            </Notice>
-          ) : null
-        }
-      />
-      {toDelete && (
-        <ConfirmDialog
-          title="Delete this entry?"
-          message={`${describeEntry(toDelete.entry).title}. Your balance stays as it is.`}
-          confirmLabel="Delete"
-          onConfirm={() => confirmDelete(toDelete)}
-          onCancel={() => setToDelete(null)}
-        />
+          <StatsSwitch />
+        </Card>
+      </Section>
+      {entitlementService && (
+        <Section title="Subscription">
+          <SubscriptionCard store={entitlementService} />
+        </Section>
       )}
+      <Section title="History">
+        <LatestHistory />
+      </Section>
+      <Section title="Your data">
+        <ResetButton loss={`Your balance of ${formatTenths(balanceTenths)} min`} />
+        <LegalLinks />
+      </Section>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.md, paddingBottom: space.md },
-});

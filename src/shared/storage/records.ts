@@ -66,14 +66,11 @@ export async function replaceRecord<T>(key: string, saved: T | undefined, value:
   }
 }
 
-export async function eraseRecord(key: string): Promise<void> {
-  await AsyncStorage.multiRemove([key]).catch(() => {
-    throw new StorageError('unwritable', key);
-  });
-}
-
-export async function eraseRecords(): Promise<void> {
+export async function eraseRecords(isWanted: (key: string) => boolean): Promise<void> {
   // AsyncStorage.clear() fails on iOS when nothing has been stored yet.
-  await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
-  keysWithUnreadFiles.clear();
+  const keys = (await AsyncStorage.getAllKeys()).filter(isWanted);
+  await AsyncStorage.multiRemove(keys).catch(() => {
+    throw new StorageError('unwritable', keys.join());
+  });
+  for (const key of keysWithUnreadFiles) if (isWanted(key)) keysWithUnreadFiles.delete(key);
 }

@@ -21,12 +21,13 @@ interface Options<T> {
 }
 
 const inOrder = createQueue();
-const forgetters: (() => void)[] = [];
+const forgetters = new Map<string, () => void>();
+const keptThroughReset = new Set<string>();
 
 export function createStoredValue<T>({ key, initial, isValid }: Options<T>): StoredValue<T> {
   const useStore = create(() => ({ value: initial }));
   const get = (): T => useStore.getState().value;
-  forgetters.push(() => useStore.setState({ value: initial }));
+  forgetters.set(key, () => useStore.setState({ value: initial }));
 
   // Reading before every write means that a value that cannot be understood is never overwritten.
   const update: StoredValue<T>['update'] = (change) =>
@@ -48,9 +49,17 @@ export function createStoredValue<T>({ key, initial, isValid }: Options<T>): Sto
   };
 }
 
-export function eraseStoredValues(): Promise<void> {
+/** For a record that is not the app's own to erase. */
+export function keepThroughReset(key: string): void {
+  keptThroughReset.add(key);
+}
+
+/** Erases the values whose keys are wanted, from storage and from memory. By default, all. */
+export function eraseStoredValues(
+  isWanted = (key: string): boolean => !keptThroughReset.has(key)
+): Promise<void> {
   return inOrder(async () => {
-    await eraseRecords();
-    forgetters.forEach((forget) => forget());
+    await eraseRecords(isWanted);
+    for (const [key, forget] of forgetters) if (isWanted(key)) forget();
   });
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/colors';
 import { space } from '@/theme/spacing';
 
+import { Amount } from './Amount';
 import { Text } from './Text';
 
 interface Props {
@@ -10,7 +11,7 @@ interface Props {
   value: string;
   unit?: string;
   tone?: Tone;
-  size?: 'hero' | 'figure';
+  size?: 'hero' | 'figure' | 'heading';
 }
 
 /** A big numeral under a small label, read out as one phrase: "Balance: 5.0 min". */
@@ -20,23 +21,11 @@ export function Figure({ label, value, unit, tone, size = 'figure' }: Props) {
       <Text variant="caption" tone="muted" centered>
         {label}
       </Text>
-      <View style={styles.amount}>
-        <Text variant={size} tone={tone}>
-          {value}
-        </Text>
-        {unit && <Text tone="muted">{unit}</Text>}
-      </View>
+      <Amount value={value} unit={unit} variant={size} tone={tone} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   all: { alignItems: 'center', gap: space.xs },
-  amount: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'center',
-    columnGap: space.sm,
-  },
 });

@@ -15,12 +15,14 @@ interface Props {
   action?: ReactNode;
   /** The main buttons: at the bottom, or after the content when that needs the room. */
   footer?: ReactNode;
+  /** Buttons that stay in view while the content scrolls. Two at most, or large text fills the screen. */
+  pinned?: ReactNode;
   /** For content that scrolls by itself, such as a long list. */
   ownScrolling?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ title, onBack, action, footer, ownScrolling, children }: Props) {
+export function Screen({ title, onBack, action, footer, pinned, ownScrolling, children }: Props) {
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: useColors().background }]}>
       <View style={styles.column}>
@@ -38,11 +40,12 @@ export function Screen({ title, onBack, action, footer, ownScrolling, children }
         {ownScrolling ? (
           children
         ) : (
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView contentContainerStyle={[styles.content, !!pinned && styles.abovePinned]}>
             {children}
             {footer && <View style={styles.footer}>{footer}</View>}
           </ScrollView>
         )}
+        {pinned && <View style={styles.pinned}>{pinned}</View>}
       </View>
     </SafeAreaView>
   );
@@ -60,5 +63,7 @@ const styles = StyleSheet.create({
   corner: { width: MIN_TAP_SIZE },
   title: { flex: 1 },
   content: { flexGrow: 1, padding: space.md, gap: space.md },
+  abovePinned: { paddingVertical: space.sm },
   footer: { marginTop: 'auto', gap: space.sm },
+  pinned: { padding: space.md, paddingTop: space.sm, gap: space.sm },
 });

@@ -2,7 +2,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { MAX_CONTENT_WIDTH, space } from '@/theme/spacing';
+import { MAX_CONTENT_WIDTH, MIN_TAP_SIZE, space } from '@/theme/spacing';
 import { useColors } from '@/theme/useColors';
 
 import { Card } from './Card';
@@ -10,6 +10,9 @@ import { Text } from './Text';
 
 const MIN_SHOWN_MS = 4000;
 const READING_MS_PER_LETTER = 70;
+
+/** A toast stays between the header's two corners, so that Back is in view and in reach. */
+const CORNER_WIDTH = MIN_TAP_SIZE + space.md;
 
 export function showToast(message: string): void {
   const visibilityTime = Math.max(MIN_SHOWN_MS, message.length * READING_MS_PER_LETTER);
@@ -22,7 +25,9 @@ export function ToastHost() {
   const config: ToastConfig = {
     notice: ({ text1 }) => (
       <Card style={[styles.toast, { backgroundColor: raised, borderColor: border }]}>
-        <Text centered>{text1}</Text>
+        <Text variant="caption" centered>
+          {text1}
+        </Text>
       </Card>
     ),
   };
@@ -31,5 +36,10 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '90%', maxWidth: MAX_CONTENT_WIDTH, borderWidth: 1 },
+  toast: {
+    marginHorizontal: CORNER_WIDTH,
+    maxWidth: MAX_CONTENT_WIDTH - 2 * CORNER_WIDTH,
+    padding: space.sm,
+    borderWidth: 1,
+  },
 });

@@ -1,4 +1,5 @@
 import type { Ledger, OpenSession, SessionEntry } from '../types';
+import { withEntryToFile } from './filing';
 
 export function earnedTenths({
   reps,
@@ -19,12 +20,11 @@ export function withOpenSessionPaid(ledger: Ledger): Ledger {
     earnedTenths: earnedTenths(session),
   };
   return {
-    ...ledger,
+    ...withEntryToFile(ledger, entry),
     balanceTenths: ledger.balanceTenths + entry.earnedTenths,
     updatedAt: savedAt,
     openSession: null,
     lastDeposit: entry,
-    unfiled: [...ledger.unfiled, entry],
   };
 }
 

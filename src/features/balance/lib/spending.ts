@@ -1,4 +1,5 @@
 import type { ActiveUnlock, Ledger, UnlockEntry } from '../types';
+import { withEntryToFile } from './filing';
 
 export const MINUTE_MS = 60_000;
 const MAX_UNLOCK_MINUTES = 240;
@@ -51,9 +52,6 @@ export function withUnlockClosed(ledger: Ledger, remainingMs: number, at: string
     endedEarlyAt: remainingMs > 0 ? at : null,
     refundedMinutes: refundMinutes(minutesSpent, remainingMs),
   };
-  return {
-    ...withMinutesAdded(ledger, entry.refundedMinutes, at),
-    unlock: null,
-    unfiled: [...ledger.unfiled, entry],
-  };
+  const refunded = withMinutesAdded(ledger, entry.refundedMinutes, at);
+  return { ...withEntryToFile(refunded, entry), unlock: null };
 }

@@ -48,7 +48,7 @@ export function PreviewApps() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, marginTop: space.sm },
+  card: { gap: space.sm },
   apps: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   app: { alignItems: 'center', gap: space.xs },
   tile: { padding: space.md - 2, borderRadius: radius.control },

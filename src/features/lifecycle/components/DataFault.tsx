@@ -1,4 +1,5 @@
-import { eraseRecord, StorageError } from '@/shared/storage/records';
+import { StorageError } from '@/shared/storage/records';
+import { eraseStoredValues } from '@/shared/storage/storedValue';
 import { attempt } from '@/shared/ui/attempt';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
@@ -46,7 +47,7 @@ export function DataFault({ error, onRetry }: Props) {
             <Button
               label={`Reset only ${part.name}`}
               kind="secondary"
-              onPress={() => attempt(eraseRecord(part.key).then(onRetry))}
+              onPress={() => attempt(eraseStoredValues((key) => key === part.key).then(onRetry))}
             />
           )}
           <ResetButton loss="Your whole balance" onDone={onRetry} />

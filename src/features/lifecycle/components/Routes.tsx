@@ -36,6 +36,7 @@ export function Routes() {
         />
         <Stack.Screen name="apps" />
         <Stack.Screen name="settings" />
+        <Stack.Screen name="history" />
         <Stack.Screen name="paywall" />
         <Stack.Screen name="+not-found" />
       </Stack.Protected>

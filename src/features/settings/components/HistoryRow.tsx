@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Amount } from '@/shared/ui/Amount';
 import { Card } from '@/shared/ui/Card';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
@@ -19,9 +20,7 @@ export function HistoryRow({ title, time, note, change, earned, onDelete }: Prop
       <View accessible style={styles.words}>
         <View style={styles.headline}>
           <Text>{title}</Text>
-          <Text variant="strong" tone={earned ? 'earned' : 'text'}>
-            {change}
-          </Text>
+          <Amount value={change} variant="strong" tone={earned ? 'earned' : 'text'} />
         </View>
         <Text variant="caption" tone="muted">
           {time}
@@ -42,7 +41,7 @@ export function HistoryRow({ title, time, note, change, earned, onDelete }: Prop
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
   headline: {
     flexDirection: 'row',

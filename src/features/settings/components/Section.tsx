@@ -16,6 +16,6 @@ export function Section({ title, children }: { title: string; children: ReactNod
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.sm, paddingTop: space.md },
+  section: { gap: space.sm },
   title: { paddingHorizontal: space.md },
 });

@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+
+import { useHistoryRevision } from '../history';
+
+interface Reading<T> {
+  /** Null until it has been read, and after a failure. */
+  value: T | null;
+  failure: Error | null;
+}
+
+/** What `read` finds in history, read again whenever history or `read` changes. */
+export function useFromHistory<T>(read: () => Promise<T>): Reading<T> & { retry: () => void } {
+  const [reading, setReading] = useState<Reading<T>>({ value: null, failure: null });
+  const [retries, setRetries] = useState(0);
+  const revision = useHistoryRevision();
+
+  useEffect(() => {
+    let isLatest = true;
+    read().then(
+      (value) => isLatest && setReading({ value, failure: null }),
+      (failure: Error) => isLatest && setReading({ value: null, failure })
+    );
+    return () => void (isLatest = false);
+  }, [read, revision, retries]);
+
+  return { ...reading, retry: () => setRetries(retries + 1) };
+}
