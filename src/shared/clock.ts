@@ -5,3 +5,10 @@
 export function uptimeMs(): number {
   return Math.round(performance.now());
 }
+
+const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+
+/** As is usual in the device's language and region. */
+export function uses24HourClock(): boolean {
+  return !hour12;
+}

@@ -6,7 +6,7 @@ import type { TextStyle } from 'react-native';
 export const textFonts = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 
 interface TextVariantSpec {
-  style: TextStyle & { fontFamily: keyof typeof textFonts };
+  style: TextStyle & { fontFamily: keyof typeof textFonts; fontSize: number };
   /** How far the system's text size may enlarge it. Large type needs less to stay readable. */
   maxScale: number;
 }

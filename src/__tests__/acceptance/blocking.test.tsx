@@ -5,27 +5,22 @@ import {
   expectText,
   killApp,
   launchApp,
+  leaveAndReturn,
   pass,
-  seedLedger,
-  seedOnboarded,
-  setAppState,
   tap,
 } from '../support/app';
-import { pickInSystemPicker, seedSelection, tickedInSystemPicker } from '../support/blocking';
+import {
+  APP,
+  launchWith,
+  pickInSystemPicker,
+  tickedInSystemPicker,
+  waitAndTap,
+} from '../support/blocking';
 import { fakeScreenTime as phone } from '../support/fakeScreenTime';
 import { fakeStorage } from '../support/fakeStorage';
-import { fakeStoreKit } from '../support/fakeStoreKit';
 import { fillDisk } from '../support/process';
 
-const APP = 'app:feed';
 const MINUTE = 60_000;
-
-async function launchWith({ tenths = 100, items = [APP], url = '/' } = {}) {
-  seedOnboarded();
-  seedLedger({ balanceTenths: tenths });
-  if (items.length > 0) seedSelection(items);
-  await launchApp(url);
-}
 
 async function slideTo(minutes) {
   const slider = screen.getByTestId('minutes-slider', { includeHiddenElements: true });
@@ -37,12 +32,6 @@ async function unlockFor(minutes) {
   await tap('Spend minutes');
   await slideTo(minutes);
   await tap('Unlock');
-}
-
-async function leaveAndReturn(whileAway) {
-  await setAppState('background');
-  whileAway();
-  await setAppState('active');
 }
 
 const unlockButton = () => screen.getByRole('button', { name: 'Unlock' });
@@ -98,6 +87,58 @@ describe('spending', () => {
     expectText(/at least 1 minute/);
     await tap('Unlock');
     expect(phone.isShielded(APP)).toBe(true);
+  });
+
+  test('with too little to spend, the sheet leads to earning', async () => {
+    await launchWith({ tenths: 4 });
+    await tap('Spend minutes');
+    await tap('Earn minutes');
+    expect(screen).toHavePathname('/earn');
+    await tap('Back');
+    expect(screen).toHavePathname('/');
+  });
+
+  test.each([
+    [false, /Locks again at \d?\d:\d\d [AP]M/, /, \d{4} \d?\d:\d\d [AP]M$/],
+    [true, /Locks again at \d\d:\d\d\s+Leaves/, /, \d{4} \d\d:\d\d$/],
+  ])('times follow a 24-hour setting of %s', async (setting, inSheet, inHistory) => {
+    phone.uses24HourClock = setting;
+    await launchWith({ url: '/spend' });
+    expectText(inSheet);
+    await tap('Unlock');
+    await tap('Settings');
+    expectText(inHistory);
+  });
+
+  test.each([
+    ['all used', 11 * MINUTE],
+    ['under way', 9 * MINUTE],
+  ])('setting the clock back and restarting wins nothing from an unlock %s', async (_, usedMs) => {
+    await launchWith();
+    await unlockFor(10);
+    await killApp();
+    phone.sleep(usedMs);
+    phone.moveClock(-120 * MINUTE);
+    phone.reboot();
+    await launchApp();
+    expectText('Locked');
+    expectShown('Balance: 0.0 min');
+    expect(phone.isShielded(APP)).toBe(true);
+  });
+
+  test('removing the last app ends the unlock with its refund', async () => {
+    await launchWith();
+    await unlockFor(6);
+    await tap('Settings');
+    await tap('Edit blocked apps: 1 app');
+    expectText('1 app open for now');
+    await pickInSystemPicker([]);
+    await waitAndTap('Stop blocking');
+    await tap('Back');
+    await tap('Back');
+    expectText('No apps blocked yet');
+    expectShown('Balance: 9.0 min');
+    expect(phone.monitors.size).toBe(0);
   });
 
   test('the countdown relocks at zero, even if the system never calls', async () => {
@@ -199,11 +240,20 @@ describe('access', () => {
 
     await tap('Allow Screen Time');
     expect(screen).toHavePathname('/apps');
-    await tap('Choose apps');
     expect(tickedInSystemPicker()).toEqual([]);
     await pickInSystemPicker(['app:new-token']);
     expect(phone.isShielded('app:new-token')).toBe(true);
     expect(phone.clockIsAutomatic).toBe(true);
+  });
+
+  test('Settings counts no apps that are not blocked, and sells no plan without access', async () => {
+    await launchWith({ url: '/settings' });
+    expectText('See plans');
+    await leaveAndReturn(() => phone.revokeAccess());
+    expectShown('Edit blocked apps: Blocking is off');
+    expect(screen.queryByText('See plans')).toBeNull();
+    await leaveAndReturn(() => (phone.authorization = 2));
+    expectShown('Edit blocked apps: Blocking is off');
   });
 
   test('access lost during an unlock refunds what was left', async () => {
@@ -218,95 +268,5 @@ describe('access', () => {
     phone.ignoresShieldChanges = true;
     await launchWith();
     expectText('Blocking is off');
-  });
-});
-
-describe('choosing apps', () => {
-  async function change(items) {
-    await tap('Change apps');
-    await pickInSystemPicker(items);
-  }
-
-  test('the empty card leads to the picker, and a first pick is shielded at once', async () => {
-    await launchWith({ items: [] });
-    expectText('No apps blocked yet');
-    await tap('Choose apps');
-    await tap('Choose apps');
-    await pickInSystemPicker(['category:social']);
-    expectText('1 category blocked');
-    expect(phone.isShielded('category:social')).toBe(true);
-    expect(phone.defaults.get('shieldConfiguration').subtitle).toContain('Earned Time');
-  });
-
-  test('a cancelled picker changes nothing', async () => {
-    await launchWith({ url: '/apps' });
-    await change();
-    expect(fakeStorage.get('selection').current.id).toBe('seeded');
-    expect(screen.queryByText('Stop blocking')).toBeNull();
-  });
-
-  test.each([[APP], ['site:news']])(
-    '%s stays shielded until its removal is confirmed',
-    async (item) => {
-      await launchWith({ items: [item], url: '/apps' });
-      await change(['app:other']);
-      await tap('Cancel');
-      expect([item, 'app:other'].map(phone.isShielded)).toEqual([true, false]);
-
-      await change(['app:other']);
-      expect(phone.isShielded(item)).toBe(true);
-      await tap('Stop blocking');
-      expect([item, 'app:other'].map(phone.isShielded)).toEqual([false, true]);
-    }
-  );
-
-  test('a pick over the free limit waits, across a restart, until there is a subscription', async () => {
-    await launchWith({ url: '/apps' });
-    await change([APP, 'site:news']);
-    expect(screen).toHavePathname('/paywall');
-    expect([APP, 'site:news'].map(phone.isShielded)).toEqual([true, false]);
-
-    await killApp();
-    await launchApp('/apps');
-    expectText('1 app, 1 website waiting');
-    fakeStoreKit.setStatus('trial');
-    act(() => fakeStoreKit.announce());
-    await pass();
-    expectText('1 app, 1 website blocked');
-    expect(phone.isShielded('site:news')).toBe(true);
-  });
-
-  test('after expiry everything stays shielded, and can only be trimmed to one', async () => {
-    const three = [APP, 'app:b', 'app:c'];
-    fakeStoreKit.setStatus('expired');
-    await launchWith({ items: three, url: '/apps' });
-    expectText(/subscription has ended/);
-
-    await change([APP, 'app:b']);
-    await tap('Stop blocking');
-    expect(screen).toHavePathname('/paywall');
-    await tap('Not now');
-    await tap('Discard');
-    expect(fakeStorage.get('selection').pending).toBeNull();
-    expect(three.map(phone.isShielded)).toEqual([true, true, true]);
-
-    await change([APP]);
-    await tap('Stop blocking');
-    expect(three.map(phone.isShielded)).toEqual([true, false, false]);
-  });
-
-  test('51 apps are refused and can be trimmed to 50', async () => {
-    const apps = Array.from({ length: 51 }, (_, n) => (n === 0 ? APP : `app:${n}`));
-    fakeStoreKit.setStatus('active');
-    await launchWith({ url: '/apps' });
-    await change(apps);
-    expectText(/at most 50 apps.*Choose whole categories/);
-    expect(phone.isShielded(APP)).toBe(true);
-
-    await tap('Change apps');
-    expect(tickedInSystemPicker()).toEqual(apps);
-    await pickInSystemPicker(apps.slice(0, 50));
-    expectText('50 apps blocked');
-    expect(phone.isShielded('app:49')).toBe(true);
   });
 });

@@ -52,7 +52,6 @@ test('check 9: a free user who selects a second app gets the paywall', async () 
   await launchApp();
   await tap('Settings');
   await tap('Edit blocked apps: 1 app');
-  await tap('Change apps');
   await pickInSystemPicker(['app:a', 'app:b']);
 
   const shielded = () => ['app:a', 'app:b'].map((app) => fakeScreenTime.isShielded(app));

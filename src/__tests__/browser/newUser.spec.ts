@@ -12,7 +12,7 @@ test('a new user picks, earns, spends, relocks, reads the history and resets', a
   async function expectFeed(heading) {
     await tap('Open Feed');
     await expect(page.getByRole('heading', { name: heading })).toBeVisible();
-    await tap('Close');
+    await tap(heading === 'Feed is open' ? 'Close' : 'Open Earned Time');
   }
 
   await context.grantPermissions(['camera']);
@@ -20,6 +20,7 @@ test('a new user picks, earns, spends, relocks, reads the history and resets', a
   for (let step = 1; step <= 5; step++) {
     await expectText(`Step ${step} of 7`);
     await tap('Continue');
+    if (step === 4) await tap('Allow');
   }
   await tap('Choose apps');
   await page.getByRole('checkbox', { name: 'Feed' }).click();
@@ -28,7 +29,7 @@ test('a new user picks, earns, spends, relocks, reads the history and resets', a
   await tap('Start free trial');
   await expectBalance(0);
   await expectText('2 apps');
-  await expectFeed('Locked by Earned Time');
+  await expectFeed('Feed is locked');
 
   await tap('Earn minutes');
   await tap('Squats demo');
@@ -46,7 +47,7 @@ test('a new user picks, earns, spends, relocks, reads the history and resets', a
   await page.reload();
   await page.getByRole('button', { name: /^Relock now/ }).click();
   await expectBalance(4);
-  await expectFeed('Locked by Earned Time');
+  await expectFeed('Feed is locked');
 
   await tap('Settings');
   await expectText('Free trial');
@@ -63,4 +64,10 @@ test('a new user picks, earns, spends, relocks, reads the history and resets', a
   await expectText('Step 1 of 7');
   const keys = await page.evaluate(() => Object.keys(localStorage));
   expect(keys.filter((key) => /ledger|history|selection|rates|preferences/.test(key))).toEqual([]);
+
+  // The phone keeps its permission and the store its plan, so there is no prompt and no paywall.
+  for (let step = 1; step <= 5; step++) await tap('Continue');
+  await tap('Choose later');
+  await tap('Settings');
+  await expectText('Free trial');
 });

@@ -7,6 +7,7 @@ import { selectionLimit } from '@/features/subscription/lib/freeLimit';
 import { buyPlan } from '@/features/subscription/purchases';
 import { appStoreService } from '@/features/subscription/services/appStoreService';
 import { localService, setLocalEntitlement } from '@/features/subscription/services/localService';
+import { eraseStoredValues } from '@/shared/storage/storedValue';
 
 import { fakeStorage } from '../support/fakeStorage';
 import { fakeStoreKit } from '../support/fakeStoreKit';
@@ -129,6 +130,20 @@ describe('while the store cannot be read', () => {
 });
 
 describe('the local store', () => {
+  const setOnline = (onLine) =>
+    Object.defineProperty(globalThis, 'navigator', { value: { onLine }, configurable: true });
+  beforeEach(() => setOnline(true));
+
+  test('sells nothing offline, and keeps its plan through a reset', async () => {
+    setOnline(false);
+    await expect(buyPlan(localService, 'yearly')).rejects.toThrow('Check your connection');
+    setOnline(true);
+    await buyPlan(localService, 'yearly');
+    await eraseStoredValues();
+    forgetMemory();
+    expect((await localService.getEntitlement()).status).toBe('trial');
+  });
+
   test.each(LIMITS)('can be set to "%s"', async (stored, limit) => {
     await setLocalEntitlement(stored);
     forgetMemory();

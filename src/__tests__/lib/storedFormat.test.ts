@@ -7,7 +7,10 @@ import { outbox } from '@/features/stats/outbox';
 import { loadEntitlement, useEntitlement } from '@/features/subscription/entitlement';
 import { preferences } from '@/shared/preferences';
 
+import { expectText, launchApp, tap } from '../support/app';
+import { fakeScreenTime } from '../support/fakeScreenTime';
 import { fakeStorage } from '../support/fakeStorage';
+import { fakeStoreKit } from '../support/fakeStoreKit';
 
 // What release 0.1.0 leaves on a phone. Every later release must open it: never edit this to pass.
 const FIRST_RELEASE = {
@@ -42,12 +45,14 @@ const FIRST_RELEASE = {
     "ts":"2027-01-04T08:00:00.000Z"}]}}`,
 };
 
-test('data saved by the first release opens, with nothing lost', async () => {
+beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-05T08:00:00.000Z') });
   for (const [key, text] of Object.entries(FIRST_RELEASE)) {
     fakeStorage.values.set(key, text.padEnd(1025));
   }
+});
 
+test('data saved by the first release opens, with nothing lost', async () => {
   expect(await recoverSession()).toMatchObject({ exercise: 'plank', earnedTenths: 15 });
   expect(ledger.get()).toMatchObject({
     balanceTenths: 140,
@@ -68,4 +73,17 @@ test('data saved by the first release opens, with nothing lost', async () => {
   expect((await outbox.load()).events).toMatchObject([{ screen: 'home' }]);
   await loadEntitlement();
   expect(useEntitlement.getState()).toMatchObject({ status: 'trial', plan: 'yearly' });
+});
+
+test('its screens show it all, and its waiting pick is offered but not applied', async () => {
+  fakeStoreKit.setStatus('active');
+  await launchApp();
+  expectText('1 app blocked');
+  await tap('Settings');
+  await tap('All history');
+  for (const title of ['Plank, 32 s', 'Pushups, 10 reps', 'Unlock, 4 min']) expectText(title);
+  await tap('Back');
+  await tap('Edit blocked apps: 1 app');
+  expectText(/^You chose 1 app, 1 website/);
+  expect(['app:a', 'site:b'].map(fakeScreenTime.isShielded)).toEqual([true, false]);
 });

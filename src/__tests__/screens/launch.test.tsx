@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
-import { bankSession } from '@/features/session/banking';
+import { bankSession, RETRY_AFTER_MS } from '@/features/session/banking';
 
 import {
   expectShown,
@@ -14,10 +14,11 @@ import {
   setAppState,
   tap,
 } from '../support/app';
-import { seedSelection } from '../support/blocking';
+import { seedSelection, waitAndTap } from '../support/blocking';
 import { fakeScreenTime } from '../support/fakeScreenTime';
 import { fakeStorage } from '../support/fakeStorage';
 import { fakeStoreKit } from '../support/fakeStoreKit';
+import { seedHistory, sessionsUpTo } from '../support/history';
 import { letSocketsRun, until, withStatsEndpoint } from '../support/statsEndpoint';
 
 const AT = '2027-01-01T10:00:00.000Z';
@@ -62,11 +63,21 @@ describe('launch', () => {
     fakeStorage.beforeWrite = fail;
     await launchApp();
     expectShown('Balance: 2.0 min');
-    expectText(/reps from your last session are safe/);
+    expectText(/You are owed 1.5 min from earlier/);
     await killApp();
     fakeStorage.beforeWrite = () => {};
     await launchApp();
     expectShown('Balance: 3.5 min');
+  });
+
+  test('reps that could not be paid at launch are paid as soon as there is room', async () => {
+    seedKilledSession();
+    fakeStorage.beforeWrite = fail;
+    await launchApp();
+    fakeStorage.beforeWrite = () => {};
+    await pass(RETRY_AFTER_MS);
+    expectShown('Balance: 3.5 min');
+    expect(screen.queryByText(/You are owed/)).toBeNull();
   });
 
   test('waits for neither the store nor the statistics host', async () => {
@@ -153,7 +164,7 @@ describe('data that cannot be used', () => {
     await tap('Cancel');
     expect(fakeStorage.values.get('ledger')).toBe('damaged');
     await tap('Reset all data');
-    await tap('Erase everything');
+    await waitAndTap('Erase everything');
     expectText('Step 1 of 7');
   });
 
@@ -184,67 +195,6 @@ describe('data that cannot be used', () => {
 });
 
 describe('Settings', () => {
-  /** Entry n has n reps, and the highest is the newest. */
-  function seedHistory(count) {
-    const pages = Math.ceil(count / 20);
-    for (let number = 0; number < pages; number++) {
-      const length = Math.min(20, count - number * 20);
-      const entries = Array.from({ length }, (_, i) => number * 20 + length - i).map((reps) => {
-        return { ...SESSION, id: `${reps}`, reps, kind: 'session', endedAt: AT, earnedTenths: 5 };
-      });
-      if (number < pages - 1) fakeStorage.put(`history.${number}`, entries);
-      else fakeStorage.put('history', { number, entries });
-    }
-  }
-  const list = () => screen.getByTestId('settings-list');
-  const listedReps = () => list().props.data.map(({ entry }) => entry.reps);
-  const scrollToEnd = () => act(async () => void fireEvent(list(), 'endReached'));
-
-  test('opens with one page of history, even when there are 10,000 entries', async () => {
-    seedHistory(10_000);
-    await launchApp();
-    const read = new Set();
-    fakeStorage.beforeRead = (key) => key.startsWith('history') && read.add(key);
-    await tap('Settings');
-    expect([...read]).toEqual(['history']);
-    expect(screen.getAllByRole('button', { name: /^Delete/ }).length).toBeLessThanOrEqual(20);
-  });
-
-  test('scrolling reads older pages once each, past emptied ones', async () => {
-    seedHistory(42);
-    fakeStorage.put('history.1', []);
-    await launchApp('/settings');
-    await scrollToEnd();
-    await scrollToEnd();
-    expect(listedReps()).toEqual([42, 41, ...Array.from({ length: 20 }, (_, i) => 20 - i)]);
-  });
-
-  test('deleting an entry lasts, and leaves the balance alone', async () => {
-    seedHistory(22);
-    await launchApp('/settings');
-    await scrollToEnd();
-    for (const reps of [22, 20]) {
-      await tap(new RegExp(`^Delete Squats, ${reps} reps`));
-      await tap('Delete');
-    }
-    await tap('Back');
-    expectShown('Balance: 10.0 min');
-    await tap('Settings');
-    await scrollToEnd();
-    expect(listedReps().slice(0, 2)).toEqual([21, 19]);
-  });
-
-  test('an unlock is listed at once, and can be deleted only once it has ended', async () => {
-    await launchApp('/spend');
-    await tap('Unlock');
-    await tap('Settings');
-    expectText('Unlock, 5 min');
-    expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
-    await pass(5 * 60_000 + 1000);
-    expect(screen.getAllByText('Unlock, 5 min')).toHaveLength(1);
-    expect(screen.getByRole('button', { name: /^Delete Unlock/ })).toBeOnTheScreen();
-  });
-
   test('a change that cannot be saved is reported and not shown', async () => {
     await launchApp('/settings');
     await flip('Spoken cues');
@@ -258,7 +208,7 @@ describe('Settings', () => {
   });
 
   test('a reset clears every record, the shield, the monitors and the clock setting', async () => {
-    seedHistory(45);
+    seedHistory(sessionsUpTo(45));
     await launchApp('/spend');
     await tap('Unlock');
     await tap('Settings');
@@ -267,7 +217,7 @@ describe('Settings', () => {
     expect(fakeScreenTime.clockIsAutomatic).toBe(true);
     await tap('Reset all data');
     expectText(/Your balance of 5.0 min will be lost/);
-    await tap('Erase everything');
+    await waitAndTap('Erase everything');
     await pass(20 * 60_000);
     await letSocketsRun();
 
@@ -290,8 +240,9 @@ describe('Settings', () => {
     await launchApp('/settings');
     fakeStorage.beforeWrite = fail;
     await act(() => bankSession({ ...SESSION, savedAt: AT }, false));
-    fakeStorage.beforeWrite = () => {};
     await tap('Reset all data');
+    await pass(30_000);
+    fakeStorage.beforeWrite = () => {};
     await tap('Erase everything');
     await pass(60_000);
     expect(fakeStorage.get('ledger')).toBeUndefined();
@@ -301,7 +252,7 @@ describe('Settings', () => {
     await launchApp('/settings');
     fakeStorage.beforeWrite = fail;
     await tap('Reset all data');
-    await tap('Erase everything');
+    await waitAndTap('Erase everything');
     await pass(2000);
     expectText('The reset did not finish. Try again.');
     expect(fakeScreenTime.isShielded('app:a')).toBe(true);

@@ -76,8 +76,8 @@ describe('onboarding', () => {
     expectText('Camera access is off');
     await tap('Open Settings');
     expect(settings).toHaveBeenCalledTimes(2);
+    expectText('Step 5 of 5');
     await tap('Continue without the camera');
-    await tap('Not now');
     expect(screen).toHavePathname('/');
     expectText('Blocking is off');
     await letSocketsRun();
@@ -102,6 +102,55 @@ describe('onboarding', () => {
     expectText('Step 1 of 7');
     expect(systemBack()).toBe(false);
     listening.mockRestore();
+  });
+
+  async function pickTwoAndDecline() {
+    await launchApp();
+    for (let i = 0; i < 5; i++) await tap('Continue');
+    await tap('Choose apps');
+    await pickInSystemPicker(['app:a', 'app:b']);
+    expectText(/^You chose 2, but free use blocks 1/);
+    await tap('Not now');
+  }
+
+  test('two apps and "Not now" lead to a choice of which to keep, with no wait', async () => {
+    await pickTwoAndDecline();
+    await tap('Choose which to keep');
+    await pickInSystemPicker(['app:b']);
+    await tap('Change apps');
+    await pickInSystemPicker(['app:a']);
+    await tap('Continue');
+    expect(screen).toHavePathname('/');
+    expect(['app:a', 'app:b'].map(fakeScreenTime.isShielded)).toEqual([true, false]);
+  });
+
+  test('a pick that is not trimmed is dropped', async () => {
+    await pickTwoAndDecline();
+    await tap('Choose later');
+    expectText('No apps blocked yet');
+    expect(fakeStorage.get('selection').pending).toBeNull();
+  });
+
+  test('a prompt that is dismissed leads to no picker and no paywall', async () => {
+    fakeScreenTime.answer = 0;
+    await readPanels();
+    await tap('Continue');
+    await tap('Continue');
+    await pass(3000);
+    await tap('Continue without blocking');
+    await tap('Continue');
+    expect(screen).toHavePathname('/');
+  });
+
+  test('goes on from where the app was closed', async () => {
+    await launchApp();
+    for (let i = 0; i < 5; i++) await tap('Continue');
+    await tap('Choose apps');
+    await pickInSystemPicker(['app:a']);
+    await killApp();
+    await launchApp();
+    expectText('Step 6 of 7');
+    expectText('1 app blocked');
   });
 
   test('someone who already subscribes sees no paywall', async () => {

@@ -2,24 +2,15 @@
 import { screen } from 'expo-router/testing-library';
 import { getAuthorizationStatus } from 'react-native-device-activity';
 
-import { expectText, killApp, launchApp, seedOnboarded, setAppState, tap } from '../support/app';
-import { pickInSystemPicker, seedSelection, tickedInSystemPicker } from '../support/blocking';
+import { expectText, killApp, launchApp, leaveAndReturn, tap } from '../support/app';
+import { APP, launchWith, pickInSystemPicker, tickedInSystemPicker } from '../support/blocking';
 import { fakeScreenTime as phone } from '../support/fakeScreenTime';
 
-const APP = 'app:feed';
 const [DENIED, APPROVED] = [1, 2];
 
-async function inSettings(change) {
-  await setAppState('background');
-  change();
-  await setAppState('active');
-}
-
 async function launchAndWithdraw({ url = '/', items = [APP] } = {}) {
-  seedOnboarded();
-  if (items.length > 0) seedSelection(items);
-  await launchApp(url);
-  await inSettings(phone.revokeAccess);
+  await launchWith({ url, items });
+  await leaveAndReturn(phone.revokeAccess);
 }
 
 function expectWayOut() {
@@ -30,7 +21,6 @@ function expectWayOut() {
 }
 
 async function chooseAfresh() {
-  await tap('Choose apps');
   expect(tickedInSystemPicker()).toEqual([]);
   await pickInSystemPicker([APP]);
   expectText('1 app blocked');
@@ -58,7 +48,6 @@ test.each(['/', '/apps'])('on %s, allowing access leads to blocking the same app
 
 test('a first pick that cannot be shielded is not called blocked', async () => {
   await launchAndWithdraw({ url: '/apps', items: [] });
-  await tap('Choose apps');
   await pickInSystemPicker([APP]);
   expectWayOut();
 });
@@ -73,7 +62,7 @@ test('refusing the prompt keeps the way out on screen', async () => {
 
 test('access given back in Settings asks for the apps again, since their tokens are void', async () => {
   await launchAndWithdraw();
-  await inSettings(() => (phone.authorization = APPROVED));
+  await leaveAndReturn(() => (phone.authorization = APPROVED));
   expectText(/Choose them again/);
   await tap('Choose apps');
   await chooseAfresh();

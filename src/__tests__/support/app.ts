@@ -39,6 +39,12 @@ export async function setAppState(state) {
   await pass();
 }
 
+export async function leaveAndReturn(whileAway = () => {}) {
+  await setAppState('background');
+  whileAway();
+  await setAppState('active');
+}
+
 /** Ends the app as the system would: nothing more is written, and memory is gone. */
 export async function killApp() {
   const { beforeWrite } = fakeStorage;

@@ -1,9 +1,25 @@
 import { act } from 'expo-router/testing-library';
 
-import { pass } from './app';
+import { launchApp, pass, seedLedger, seedOnboarded, tap } from './app';
 import { countSelection, decodeSelection, encodeSelection, fakeScreenTime } from './fakeScreenTime';
+import { seedSelection } from './selection';
 
-export { seedSelection } from './selection';
+export { seedSelection };
+
+export const APP = 'app:feed';
+
+export async function launchWith({ tenths = 100, items = [APP], url = '/' } = {}) {
+  seedOnboarded();
+  seedLedger({ balanceTenths: tenths });
+  if (items.length > 0) seedSelection(items);
+  await launchApp(url);
+}
+
+/** Sits out the wait, and presses the button that it held back. */
+export async function waitAndTap(name) {
+  await pass(30_000);
+  await tap(name);
+}
 
 /** What is ticked when the open picker appears. */
 export function tickedInSystemPicker() {

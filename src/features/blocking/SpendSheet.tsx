@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ledger } from '@/features/balance/ledger';
 import { MINUTE_MS, spendableMinutes, TENTHS_PER_MINUTE } from '@/features/balance/lib/spending';
 import { formatTenths } from '@/shared/format';
+import { formatTimeOfDay } from '@/shared/formatTime';
 import { goBack, goHome } from '@/shared/navigation';
 import { Button } from '@/shared/ui/Button';
 import { Failure } from '@/shared/ui/Failure';
@@ -15,7 +16,6 @@ import { MinutesSlider } from './components/MinutesSlider';
 import { Sheet } from './components/Sheet';
 import { useBlockingStatus } from './hooks/useBlockingStatus';
 import { useClocks } from './hooks/useClocks';
-import { formatTimeOfDay } from './lib/format';
 import { whyNotSpend } from './lib/status';
 import { startUnlock } from './unlock';
 

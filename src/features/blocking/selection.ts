@@ -1,9 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 
-import { useEntitlement } from '@/features/subscription/entitlement';
-import { selectionLimit } from '@/features/subscription/lib/freeLimit';
-
-import { countPicked } from './lib/selection';
 import { settle, withShield } from './settle';
 import { selections } from './store';
 import type { AppPick, BlockSelection } from './types';
@@ -12,38 +8,28 @@ export function useSelection(): BlockSelection | null {
   return selections.useValue(({ current }) => current);
 }
 
-const isWithinLimit = (pick: AppPick): boolean =>
-  countPicked(pick) <= selectionLimit(useEntitlement.getState());
-
-async function applyPick({ tokens, ...counts }: AppPick): Promise<void> {
-  const updatedAt = new Date().toISOString();
-  const current =
-    tokens === null ? null : { ...counts, id: randomUUID(), tokens, updatedAt, voided: false };
-  await selections.update(() => ({ current, pending: null }));
-  await settle();
+/** Null also when its tokens are void, so that it blocks nothing. */
+export function useValidSelection(): BlockSelection | null {
+  return selections.useValue(({ current }) => (current?.voided ? null : current));
 }
 
-/** A pick over the limit waits for a subscription, and meanwhile the old one stays shielded. */
-export function savePick(pick: AppPick): Promise<'applied' | 'overLimit'> {
+export function savePick({ tokens, ...counts }: AppPick): Promise<void> {
   return withShield(async () => {
-    if (isWithinLimit(pick)) {
-      await applyPick(pick);
-      return 'applied';
-    }
-    await selections.update((saved) => ({ ...saved, pending: pick }));
-    return 'overLimit';
+    const updatedAt = new Date().toISOString();
+    const current =
+      tokens === null ? null : { ...counts, id: randomUUID(), tokens, updatedAt, voided: false };
+    await selections.update(() => ({ current, pending: null }));
+    await settle();
   });
 }
 
-export function commitPendingPick(): Promise<void> {
-  return withShield(async () => {
-    const { pending } = selections.get();
-    if (pending && isWithinLimit(pending)) await applyPick(pending);
-  });
+export function usePendingPick(): AppPick | null {
+  return selections.useValue(({ pending }) => pending);
 }
 
-export async function discardPendingPick(): Promise<void> {
-  await selections.update((saved) => ({ ...saved, pending: null }));
+/** Keeps a pick that is over the limit while the user decides. Null drops it. */
+export async function setPendingPick(pending: AppPick | null): Promise<void> {
+  await selections.update((saved) => (saved.pending === pending ? saved : { ...saved, pending }));
 }
 
 /** The old tokens are kept and still applied, in case the system honours them after all. */

@@ -1,11 +1,10 @@
 import { ledger } from '@/features/balance/ledger';
-import { useEntitlement } from '@/features/subscription/entitlement';
 
 import { useBlockingStatus } from './hooks/useBlockingStatus';
 import { blockingStatus } from './lib/status';
 import { screenTime } from './platform/screenTime';
 import { updateShieldLook } from './platform/shieldLook';
-import { commitPendingPick, voidSelection } from './selection';
+import { voidSelection } from './selection';
 import { settle, withShield } from './settle';
 import { selections, useSystemState } from './store';
 import type { ScreenTimeAccess } from './types';
@@ -57,23 +56,13 @@ export async function reconcileBlocking(): Promise<void> {
     if (hadFailed && screenTime.isShieldUp()) await voidSelection().catch(leaveForNextTime);
   });
   refreshAccess().catch(leaveForNextTime);
-  await commitPendingPick().catch(leaveForNextTime);
 }
 
-/**
- * Keeps the balance on the shield up to date, and applies a pick that was waiting behind the
- * paywall as soon as there is a subscription.
- */
+/** Keeps the balance on the shield up to date. */
 export function watchBlocking(): () => void {
-  const commit = () => void commitPendingPick().catch(leaveForNextTime);
-  commit();
-  const stops = [
-    useEntitlement.subscribe(commit),
-    ledger.subscribe((now, before) => {
-      if (now.balanceTenths !== before.balanceTenths) updateShieldLook();
-    }),
-  ];
-  return () => stops.forEach((stop) => stop());
+  return ledger.subscribe((now, before) => {
+    if (now.balanceTenths !== before.balanceTenths) updateShieldLook();
+  });
 }
 
 export async function requestScreenTimeAccess(): Promise<ScreenTimeAccess> {

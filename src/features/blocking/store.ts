@@ -15,7 +15,7 @@ import type { AppPick, BlockSelection, ScreenTimeAccess } from './types';
 
 interface Selections {
   current: BlockSelection | null;
-  /** A pick over the free limit, waiting for a subscription. */
+  /** A pick over the free limit that the user has yet to pay for, trim or drop. */
   pending: AppPick | null;
 }
 

@@ -5,7 +5,7 @@ import { ledger } from '@/features/balance/ledger';
 import { PreviewApps } from '@/features/blocking/components/PreviewApps';
 import { ShieldCard } from '@/features/blocking/components/ShieldCard';
 import { SpendButton } from '@/features/blocking/components/SpendButton';
-import { useScreenTimeAccess } from '@/features/blocking/shield';
+import { useBlockingStatus } from '@/features/blocking/hooks/useBlockingStatus';
 import { OwedNotice } from '@/features/session/components/OwedNotice';
 import { formatTenths } from '@/shared/format';
 import { Button } from '@/shared/ui/Button';
@@ -14,12 +14,15 @@ import { Figure } from '@/shared/ui/Figure';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
 import { space } from '@/theme/spacing';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 import { Week } from './components/Week';
 
 export function HomeScreen() {
   const balanceTenths = ledger.useValue((value) => value.balanceTenths);
-  const canEverSpend = useScreenTimeAccess() !== 'unsupported';
+  const status = useBlockingStatus();
+  // In any other state the shield's card has something to read or press, which must be in view.
+  const isWeekLast = useIsShortScreen() && status !== 'locked';
   return (
     <Screen
       title="Earned Time"
@@ -33,7 +36,7 @@ export function HomeScreen() {
       pinned={
         <>
           <Button label="Earn minutes" icon="arm-flex" onPress={() => router.navigate('/earn')} />
-          {canEverSpend && <SpendButton />}
+          {status !== 'unsupported' && <SpendButton />}
         </>
       }
     >
@@ -46,9 +49,14 @@ export function HomeScreen() {
           tone="earned"
           size="hero"
         />
-        <Week />
+        {!isWeekLast && <Week />}
       </Card>
       <ShieldCard />
+      {isWeekLast && (
+        <Card>
+          <Week />
+        </Card>
+      )}
       <PreviewApps />
     </Screen>
   );

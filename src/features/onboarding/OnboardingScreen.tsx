@@ -1,8 +1,9 @@
 import { type ComponentType, useState } from 'react';
 
+import { setPendingPick } from '@/features/blocking/selection';
 import { useScreenTimeAccess } from '@/features/blocking/shield';
 import { entitlementService } from '@/features/subscription/services/entitlementService';
-import { setPreferences } from '@/shared/preferences';
+import { preferences, setPreferences } from '@/shared/preferences';
 import { attempt } from '@/shared/ui/attempt';
 import { TapGuard } from '@/shared/ui/TapGuard';
 
@@ -13,7 +14,7 @@ import type { StepProps } from './components/Panel';
 import { PaywallStep } from './components/PaywallStep';
 import { ScreenTimeStep } from './components/ScreenTimeStep';
 import { useSystemBack } from './hooks/useSystemBack';
-import { neighbour, type Step, stepsFor } from './lib/steps';
+import { neighbour, type Step, stepNamed, stepsFor } from './lib/steps';
 
 const COMPONENTS: Record<Step, ComponentType<StepProps>> = {
   block: BlockPanel,
@@ -27,19 +28,22 @@ const COMPONENTS: Record<Step, ComponentType<StepProps>> = {
 
 /** The router leaves this screen by itself once the preference is saved. */
 function finish(): void {
-  void attempt(setPreferences({ onboardingDone: true }));
+  void attempt(setPendingPick(null).then(() => setPreferences({ onboardingDone: true })));
 }
 
 export function OnboardingScreen() {
   const access = useScreenTimeAccess();
-  const [step, setStep] = useState<Step>('block');
+  const [step, setStep] = useState(() => stepNamed(preferences.get().onboardingStep));
 
-  const steps = stepsFor({
-    canBlock: access !== 'denied' && access !== 'unsupported',
-    canBuy: entitlementService !== null,
-  });
+  function goTo(onboardingStep: Step) {
+    setStep(onboardingStep);
+    // Failing to save this costs no more than a few steps seen again.
+    setPreferences({ onboardingStep }).catch(() => undefined);
+  }
+
+  const steps = stepsFor(step, access, entitlementService !== null);
   const [previous, next] = [neighbour(steps, step, -1), neighbour(steps, step, 1)];
-  const onBack = previous && (() => setStep(previous));
+  const onBack = previous && (() => goTo(previous));
   useSystemBack(onBack);
 
   const Current = COMPONENTS[step];
@@ -48,7 +52,7 @@ export function OnboardingScreen() {
       <Current
         progress={`Step ${previous ? steps.indexOf(previous) + 2 : 1} of ${steps.length}`}
         onBack={onBack}
-        onNext={next ? () => setStep(next) : finish}
+        onNext={next ? () => goTo(next) : finish}
       />
       <TapGuard key={step} />
     </>

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ledger } from '@/features/balance/ledger';
 import { earnedTenths } from '@/features/balance/lib/earning';
@@ -17,6 +17,7 @@ import { Notice } from '@/shared/ui/Notice';
 import { Screen } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
 import { space } from '@/theme/spacing';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 import { useBanking } from './banking';
 import { ExerciseFigure } from './components/ExerciseFigure';
@@ -24,14 +25,12 @@ import { OwedNotice } from './components/OwedNotice';
 import { SETUPS } from './lib/setups';
 
 const FIGURE_WIDTH = 140;
-/** A shorter screen has room for the numbers only. */
-const MIN_HEIGHT_FOR_FIGURE = 700;
 
 export function SummaryScreen() {
   const { finished, unpaid, failure } = useBanking();
   const { balanceTenths, lastDeposit } = ledger.useValue((value) => value);
   const status = useBlockingStatus();
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortScreen();
   // After a reload or from a link, there is only the ledger to go by.
   const session = finished ?? lastDeposit;
   if (!session) return <Redirect href="/" />;
@@ -39,6 +38,7 @@ export function SummaryScreen() {
   const { exercise, reps, heldSeconds, rateTenths } = session;
   const isUnpaid = failure !== null && unpaid.some(({ id }) => id === session.id);
   const unpaidSeconds = isHeld(exercise) ? heldSeconds - reps * PLANK_SECONDS_PER_REP : 0;
+  const size = isShort ? 'heading' : 'figure';
   return (
     <Screen
       title={finished ? 'Summary' : 'Your last session'}
@@ -69,7 +69,7 @@ export function SummaryScreen() {
         />
       )}
       <Card style={styles.result}>
-        {height >= MIN_HEIGHT_FOR_FIGURE && (
+        {!isShort && (
           <ExerciseFigure
             exercise={exercise}
             width={FIGURE_WIDTH}
@@ -93,26 +93,21 @@ export function SummaryScreen() {
           </Text>
         )}
       </Card>
-      <View style={styles.figures}>
-        <Card style={styles.figure}>
-          <Figure label="Reps" value={String(reps)} />
-        </Card>
+      <Card style={styles.figures}>
+        <Figure label="Reps" value={String(reps)} size={size} />
         {isHeld(exercise) && (
-          <Card style={styles.figure}>
-            <Figure label="Held" value={String(heldSeconds)} unit="s" />
-          </Card>
+          <Figure label="Held" value={String(heldSeconds)} unit="s" size={size} />
         )}
         {unpaid.length === 0 && (
-          <Card style={styles.figure}>
-            <Figure
-              label="New balance"
-              value={formatTenths(balanceTenths)}
-              unit="min"
-              tone="earned"
-            />
-          </Card>
+          <Figure
+            label="New balance"
+            value={formatTenths(balanceTenths)}
+            unit="min"
+            tone="earned"
+            size={size}
+          />
         )}
-      </View>
+      </Card>
     </Screen>
   );
 }
@@ -125,6 +120,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
   },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  figure: { flexGrow: 1, flexBasis: 'auto' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
 });

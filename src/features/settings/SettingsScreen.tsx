@@ -1,4 +1,5 @@
 import { ledger } from '@/features/balance/ledger';
+import { useScreenTimeAccess } from '@/features/blocking/shield';
 import { ResetButton } from '@/features/lifecycle/components/ResetButton';
 import { StatsSwitch } from '@/features/stats/components/StatsSwitch';
 import { LegalLinks } from '@/features/subscription/components/LegalLinks';
@@ -20,6 +21,7 @@ import { Section } from './components/Section';
 export function SettingsScreen() {
   const spokenCues = preferences.useValue((value) => value.spokenCues);
   const balanceTenths = ledger.useValue((value) => value.balanceTenths);
+  const access = useScreenTimeAccess();
   return (
     <Screen title="Settings" onBack={goBack}>
       <Section title="Exchange rates">
@@ -45,7 +47,10 @@ export function SettingsScreen() {
       </Section>
       {entitlementService && (
         <Section title="Subscription">
-          <SubscriptionCard store={entitlementService} />
+          <SubscriptionCard
+            store={entitlementService}
+            canBlock={access === 'approved' || access === 'unknown'}
+          />
         </Section>
       )}
       <Section title="History">

@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { goBack } from '@/shared/navigation';
 
@@ -6,6 +6,7 @@ import { Paywall } from './components/Paywall';
 import { entitlementService } from './services/entitlementService';
 
 export function PaywallScreen() {
+  const chosenCount = Number(useLocalSearchParams().chosen);
   if (!entitlementService) return <Redirect href="/" />;
-  return <Paywall store={entitlementService} onClose={goBack} />;
+  return <Paywall store={entitlementService} chosenCount={chosenCount} onClose={goBack} />;
 }

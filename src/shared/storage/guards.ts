@@ -20,6 +20,11 @@ export function orNull<T>(guard: Guard<T>): Guard<T | null> {
   return (value) => value === null || guard(value);
 }
 
+/** For a field that an earlier release did not store. */
+export function optional<T>(guard: Guard<T>): Guard<T | undefined> {
+  return (value) => value === undefined || guard(value);
+}
+
 export function listOf<T>(guard: Guard<T>): Guard<T[]> {
   return (value): value is T[] => Array.isArray(value) && value.every(guard);
 }

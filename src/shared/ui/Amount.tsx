@@ -19,8 +19,9 @@ export function Amount({ value, unit, variant, tone }: Props) {
   const { behindEarned } = useColors();
   const rim = textVariants[variant].style.fontSize / 4;
   const ground = { backgroundColor: behindEarned, paddingHorizontal: rim, borderRadius: rim };
+  const hasGround = tone === 'earned' && behindEarned !== 'transparent';
   return (
-    <View style={[styles.amount, tone === 'earned' && ground]}>
+    <View style={[styles.amount, hasGround && ground]}>
       <Text variant={variant} tone={tone}>
         {value}
       </Text>

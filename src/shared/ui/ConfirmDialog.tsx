@@ -1,41 +1,34 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
-import { MAX_CONTENT_WIDTH, space } from '@/theme/spacing';
-import { useColors } from '@/theme/useColors';
+import type { ReactNode } from 'react';
 
 import { Button } from './Button';
-import { Card } from './Card';
-import { Modal } from './Modal';
-import { Text } from './Text';
+import { Dialog } from './Dialog';
 
-interface Props {
+export interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
+  isConfirmDisabled?: boolean;
+  /** Shown between the message and the buttons. */
+  children?: ReactNode;
 }
 
 /** Asks before something that cannot be undone. */
-export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onCancel }: Props) {
-  const { scrim } = useColors();
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+  isConfirmDisabled,
+  children,
+}: ConfirmDialogProps) {
   return (
-    <Modal transparent onRequestClose={onCancel}>
-      <ScrollView style={{ backgroundColor: scrim }} contentContainerStyle={styles.backdrop}>
-        <Card role="alertdialog" aria-label={title} style={styles.dialog}>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          <Text tone="muted">{message}</Text>
-          <Button label={confirmLabel} kind="danger" onPress={onConfirm} />
-          <Button label="Cancel" kind="secondary" onPress={onCancel} />
-        </Card>
-      </ScrollView>
-    </Modal>
+    <Dialog title={title} message={message} onDismiss={onCancel}>
+      {children}
+      <Button label={confirmLabel} kind="danger" disabled={isConfirmDisabled} onPress={onConfirm} />
+      <Button label="Cancel" kind="secondary" onPress={onCancel} />
+    </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.lg },
-  dialog: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, padding: space.lg },
-});

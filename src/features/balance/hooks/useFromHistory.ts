@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useHistoryRevision } from '../history';
@@ -12,7 +13,11 @@ interface Reading<T> {
 export function useFromHistory<T>(read: () => Promise<T>): Reading<T> & { retry: () => void } {
   const [reading, setReading] = useState<Reading<T>>({ value: null, failure: null });
   const [retries, setRetries] = useState(0);
-  const revision = useHistoryRevision();
+  // A screen under another does not keep up, so that Finish does not pay for Home's chart.
+  const isFocused = useIsFocused();
+  const [revision, setRevision] = useState(useHistoryRevision.getState);
+  const latest = useHistoryRevision((current) => (isFocused ? current : revision));
+  if (latest !== revision) setRevision(latest);
 
   useEffect(() => {
     let isLatest = true;

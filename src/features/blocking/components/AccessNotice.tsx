@@ -1,5 +1,3 @@
-import { openSettings } from 'expo-linking';
-
 import { attempt } from '@/shared/ui/attempt';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
@@ -7,6 +5,7 @@ import { useAttempt } from '@/shared/useAttempt';
 
 import { useBlockingStatus } from '../hooks/useBlockingStatus';
 import { requestScreenTimeAccess } from '../shield';
+import { openSettings } from '../systemSettings';
 
 const WHY_OFF = {
   noAccess: 'Earned Time has no Screen Time access, so it can only hold your balance.',

@@ -1,71 +1,69 @@
-import { StyleSheet, View } from 'react-native';
-
 import { useEntitlement } from '@/features/subscription/entitlement';
 import { selectionLimit } from '@/features/subscription/lib/freeLimit';
 import { Button } from '@/shared/ui/Button';
-import { ConfirmDialog } from '@/shared/ui/ConfirmDialog';
 import { Failure } from '@/shared/ui/Failure';
 import { Notice } from '@/shared/ui/Notice';
-import { space } from '@/theme/spacing';
 
-import { usePicking } from '../hooks/usePicking';
-import { describeLimit, describeSelection } from '../lib/selection';
+import { useBlockingStatus } from '../hooks/useBlockingStatus';
+import { type PickingOptions, usePicking } from '../hooks/usePicking';
+import { countPicked, describeLimit, describeSelection } from '../lib/selection';
+import { usePendingPick, useValidSelection } from '../selection';
 import { useScreenTimeAccess } from '../shield';
-import { selections } from '../store';
 import { AccessNotice } from './AccessNotice';
 import { SystemPicker } from './SystemPicker';
+import { WaitDialog } from './WaitDialog';
 
-interface Props {
-  /** Called when a pick needs a subscription. It is applied by itself once there is one. */
-  onOverLimit: () => void;
-}
-
-export function AppPicker({ onOverLimit }: Props) {
+export function AppPicker({ opensAtOnce, ...options }: PickingOptions) {
   const access = useScreenTimeAccess();
+  const mayHaveAccess = access === 'approved' || access === 'unknown';
+  const state = useBlockingStatus() === 'unlocked' ? 'open for now' : 'blocked';
   const limit = useEntitlement(selectionLimit);
-  const { current, pending } = selections.useValue((saved) => saved);
-  const { step, failure, open, review, save, cancel, discard } = usePicking(onOverLimit);
-  const chosen = current?.voided ? null : current;
+  const chosen = useValidSelection();
+  const pending = usePendingPick();
+  const { picking, waiting, failure, open, review, confirm, cancel, discard } = usePicking({
+    ...options,
+    opensAtOnce: opensAtOnce && mayHaveAccess,
+  });
 
-  if (access !== 'approved' && access !== 'unknown') return <AccessNotice />;
+  if (!mayHaveAccess) return <AccessNotice onGranted={open} />;
+
+  const needsTrim = pending !== null && countPicked(pending) > limit;
   return (
-    <View style={styles.picker}>
-      <Notice
-        icon={chosen ? 'shield-lock' : 'shield-outline'}
-        title={chosen ? `${describeSelection(chosen)} blocked` : 'No apps blocked yet'}
-        message={describeLimit(chosen, limit)}
-      >
-        <Button
-          label={chosen ? 'Change apps' : 'Choose apps'}
-          busy={access === 'unknown'}
-          onPress={open}
-        />
-        <Failure message={failure} />
-      </Notice>
-      {pending && (
+    <>
+      {pending ? (
         <Notice
           icon="timer-sand"
-          title={`${describeSelection(pending)} waiting`}
-          message="This choice is over the free limit. It takes effect as soon as you start a trial or subscribe."
+          title="Nothing has changed yet"
+          message={`You chose ${describeSelection(pending)}, but ${needsTrim ? `free use blocks ${limit}. Untick the rest to go on` : 'did not finish'}.`}
         >
-          <Button label="See plans" kind="secondary" onPress={onOverLimit} />
+          <Button label={needsTrim ? 'Choose which to keep' : 'Look it over'} onPress={open} />
           <Button label="Discard" kind="plain" onPress={discard} />
+          <Failure message={failure} />
+        </Notice>
+      ) : (
+        <Notice
+          icon={chosen ? 'shield-lock' : 'shield-outline'}
+          title={chosen ? `${describeSelection(chosen)} ${state}` : 'No apps blocked yet'}
+          message={describeLimit(chosen, limit)}
+        >
+          <Button
+            label={chosen ? 'Change apps' : 'Choose apps'}
+            busy={access === 'unknown'}
+            onPress={open}
+          />
+          <Failure message={failure} />
         </Notice>
       )}
-      {step.name === 'picking' && <SystemPicker initial={step.pick} onClose={review} />}
-      {step.name === 'confirming' && (
-        <ConfirmDialog
+      {picking && access === 'approved' && <SystemPicker initial={picking} onClose={review} />}
+      {waiting && (
+        <WaitDialog
           title="Stop blocking what you unticked?"
-          message="It will open freely, with no exercise. Until you confirm, it stays blocked."
+          message="It will open freely, with no exercise. You can earn some minutes instead."
           confirmLabel="Stop blocking"
-          onConfirm={() => save(step.pick)}
+          onConfirm={() => confirm(waiting)}
           onCancel={cancel}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { gap: space.md },
-});

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { attempt } from '@/shared/ui/attempt';
+import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { Tappable } from '@/shared/ui/Tappable';
@@ -9,14 +11,25 @@ import { radius, space } from '@/theme/spacing';
 import { useColors } from '@/theme/useColors';
 
 import { PretendApp } from '../preview/PretendApp';
-import { PRETEND_APPS, type PretendAppInfo, shieldedNames } from '../preview/pretendPhone';
+import {
+  PRETEND_APPS,
+  type PretendAppInfo,
+  shieldedNames,
+  withdrawAccess,
+} from '../preview/pretendPhone';
+import { reconcileBlocking } from '../shield';
 import { useSystemState } from '../store';
+
+async function withdraw(): Promise<void> {
+  withdrawAccess();
+  await reconcileBlocking();
+}
 
 export function PreviewApps() {
   const { raised } = useColors();
   const [opened, setOpened] = useState<PretendAppInfo | null>(null);
   // The system state is set anew after all work on the shield, which is when the locks can change.
-  useSystemState();
+  const { access } = useSystemState();
   const shielded = shieldedNames();
   return (
     <Card style={styles.card}>
@@ -42,6 +55,13 @@ export function PreviewApps() {
           </Tappable>
         ))}
       </View>
+      {access === 'approved' && (
+        <Button
+          label="Withdraw Screen Time access"
+          kind="plain"
+          onPress={() => attempt(withdraw())}
+        />
+      )}
       {opened && <PretendApp {...opened} onClose={() => setOpened(null)} />}
     </Card>
   );

@@ -7,7 +7,3 @@ export function formatCountdown(remainingMs: number): string {
   const wholeSecondsMs = Math.ceil(remainingMs / 1000) * 1000;
   return moment.utc(wholeSecondsMs).format(wholeSecondsMs >= HOUR_MS ? 'H:mm:ss' : 'm:ss');
 }
-
-export function formatTimeOfDay(ms: number): string {
-  return moment(ms).format('LT');
-}

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { SystemPrompt } from '@/features/blocking/components/SystemPrompt';
 import { iconFont } from '@/shared/ui/Icon';
 import { ToastHost } from '@/shared/ui/toast';
 import { darkColors } from '@/theme/colors';
@@ -21,6 +22,7 @@ export function AppShell() {
       <SoleInstance>
         <Launch fontsSettled={fontsLoaded || fontError !== null} />
       </SoleInstance>
+      <SystemPrompt />
       <ToastHost />
     </GestureHandlerRootView>
   );

@@ -50,7 +50,7 @@ export function DataFault({ error, onRetry }: Props) {
               onPress={() => attempt(eraseStoredValues((key) => key === part.key).then(onRetry))}
             />
           )}
-          <ResetButton loss="Your whole balance" onDone={onRetry} />
+          <ResetButton loss="Your whole balance" canEarn={false} onDone={onRetry} />
         </>
       }
     >

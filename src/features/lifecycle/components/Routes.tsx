@@ -34,7 +34,8 @@ export function Routes() {
             contentStyle: { backgroundColor: 'transparent' },
           }}
         />
-        <Stack.Screen name="apps" />
+        {/* It presents the system's selector at once, which iOS may refuse during a transition. */}
+        <Stack.Screen name="apps" options={{ animation: 'none' }} />
         <Stack.Screen name="settings" />
         <Stack.Screen name="history" />
         <Stack.Screen name="paywall" />

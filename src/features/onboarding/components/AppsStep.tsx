@@ -1,27 +1,34 @@
 import { AppPicker } from '@/features/blocking/components/AppPicker';
-import { useSelection } from '@/features/blocking/selection';
+import { usePendingPick, useValidSelection } from '@/features/blocking/selection';
 import { Button } from '@/shared/ui/Button';
 
 import { Panel, type StepProps } from './Panel';
 
-export function AppsStep({ onNext, ...step }: StepProps) {
-  const chosen = useSelection() !== null;
+const ADVICE = 'What you choose is locked at once, so leave out maps, banking and anything urgent.';
+
+interface Props extends StepProps {
+  isAfterPaywall?: boolean;
+}
+
+export function AppsStep({ isAfterPaywall, onNext, ...step }: Props) {
+  const chosen = useValidSelection() !== null;
+  const isDeciding = usePendingPick() !== null;
   return (
     <Panel
       {...step}
       icon="apps"
       title="Choose what to block"
-      paragraphs={['They lock straight away, so leave out maps, banking and anything else urgent.']}
+      paragraphs={isDeciding ? [] : [ADVICE]}
       footer={
         <Button
           label={chosen ? 'Continue' : 'Choose later'}
-          kind={chosen ? 'primary' : 'secondary'}
+          kind={chosen && !isDeciding ? 'primary' : 'secondary'}
           onPress={onNext}
         />
       }
     >
-      {/* The paywall is the next step, so a pick over the limit needs no paywall of its own. */}
-      <AppPicker onOverLimit={onNext} />
+      {/* Onboarding has one paywall, which a pick over the limit goes straight on to. */}
+      <AppPicker skipsWait onOverLimit={isAfterPaywall ? undefined : onNext} />
     </Panel>
   );
 }

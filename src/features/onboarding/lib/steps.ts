@@ -1,10 +1,22 @@
+import type { ScreenTimeAccess } from '@/features/blocking/types';
+
 const STEPS = ['block', 'earn', 'privacy', 'screenTime', 'camera', 'apps', 'paywall'] as const;
 
 export type Step = (typeof STEPS)[number];
 
-/** The picker needs Screen Time access, and the paywall needs something to sell. */
-export function stepsFor({ canBlock, canBuy }: { canBlock: boolean; canBuy: boolean }): Step[] {
-  return STEPS.filter((step) => (step !== 'apps' || canBlock) && (step !== 'paywall' || canBuy));
+export function stepNamed(name?: string): Step {
+  return STEPS.find((step) => step === name) ?? STEPS[0];
+}
+
+/** The picker needs Screen Time access. So does the paywall: a plan only adds blocked apps. */
+export function stepsFor(at: Step, access: ScreenTimeAccess, canBuy: boolean): Step[] {
+  // A prompt that was dismissed leaves the system's status at "not asked".
+  const isYetToAsk = access === 'notAsked' && STEPS.indexOf(at) <= STEPS.indexOf('screenTime');
+  const canBlock = access === 'approved' || access === 'unknown' || isYetToAsk;
+  return STEPS.filter((step) => {
+    if (step === 'paywall') return canBlock && canBuy;
+    return step !== 'apps' || canBlock;
+  });
 }
 
 /** The nearest of `steps` in that direction, even when `from` has dropped out of them. */

@@ -17,7 +17,7 @@ export function OwedNotice() {
       tone="fault"
       icon="content-save-alert"
       title="Not in your balance yet"
-      message={`You are owed ${minutes} min${source}. ${failure} Keep the app open until it is in.`}
+      message={`You are owed ${minutes} min${source}, so keep the app open. ${failure}`}
     >
       <Button label="Try again" kind="secondary" onPress={payUnpaid} />
     </Notice>

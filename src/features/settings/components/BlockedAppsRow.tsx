@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { useBlockingStatus } from '@/features/blocking/hooks/useBlockingStatus';
 import { describeSelection } from '@/features/blocking/lib/selection';
 import { useSelection } from '@/features/blocking/selection';
 import { Card } from '@/shared/ui/Card';
@@ -10,7 +11,13 @@ import { Text } from '@/shared/ui/Text';
 
 export function BlockedAppsRow() {
   const selection = useSelection();
-  const chosen = selection ? describeSelection(selection) : 'None chosen';
+  const status = useBlockingStatus();
+  const isInForce = status === 'locked' || status === 'unlocked';
+  const chosen = !selection
+    ? 'None chosen'
+    : isInForce
+      ? describeSelection(selection)
+      : 'Blocking is off';
   return (
     <Tappable label={`Edit blocked apps: ${chosen}`} onPress={() => router.navigate('/apps')}>
       <Card style={styles.row}>

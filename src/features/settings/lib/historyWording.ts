@@ -1,9 +1,8 @@
-import moment from 'moment';
-
 import { TENTHS_PER_MINUTE } from '@/features/balance/lib/spending';
 import type { ActiveUnlock, HistoryEntry } from '@/features/balance/types';
 import { EXERCISE_NAMES, isHeld } from '@/shared/exercises';
 import { formatCount, formatTenths } from '@/shared/format';
+import { formatDateAndTime } from '@/shared/formatTime';
 
 export interface EntryWording {
   title: string;
@@ -16,7 +15,7 @@ export interface EntryWording {
 function describeUnlock(startedAt: string, spent: number, refunded: number): EntryWording {
   return {
     title: `Unlock, ${spent} min`,
-    time: moment(startedAt).format('lll'),
+    time: formatDateAndTime(startedAt),
     note: refunded > 0 ? `Relocked early, ${refunded} min refunded` : undefined,
     change: `${spent > refunded ? '−' : ''}${formatTenths((spent - refunded) * TENTHS_PER_MINUTE)} min`,
   };
@@ -36,7 +35,7 @@ export function describeEntry(entry: HistoryEntry): EntryWording {
   const done = isHeld(entry.exercise) ? `${entry.heldSeconds} s` : formatCount(entry.reps, 'rep');
   return {
     title: `${EXERCISE_NAMES[entry.exercise]}, ${done}`,
-    time: moment(entry.startedAt).format('lll'),
+    time: formatDateAndTime(entry.startedAt),
     change: `+${formatTenths(entry.earnedTenths)} min`,
   };
 }

@@ -8,6 +8,7 @@ import { space } from '@/theme/spacing';
 
 import { useEntitlement } from '../entitlement';
 import { isSubscribed } from '../lib/entitlement';
+import { describePitch } from '../lib/wording';
 import type { EntitlementService } from '../types';
 import { LegalLinks } from './LegalLinks';
 import { Plans } from './Plans';
@@ -15,11 +16,13 @@ import { RestoreButton } from './RestoreButton';
 
 interface Props {
   store: EntitlementService;
+  /** How many things the user has just tried to block, if that is why this is shown. */
+  chosenCount?: number;
   /** Also called once the user is subscribed, however that came about. */
   onClose: () => void;
 }
 
-export function Paywall({ store, onClose }: Props) {
+export function Paywall({ store, chosenCount, onClose }: Props) {
   const subscribed = useEntitlement(isSubscribed);
   useEffect(() => {
     if (subscribed) onClose();
@@ -41,10 +44,7 @@ export function Paywall({ store, onClose }: Props) {
         <Text variant="title" role="heading">
           Block every app that pulls you in
         </Text>
-        <Text tone="muted">
-          Free use blocks one app or category. A plan blocks as many as you like, with all three
-          exercises and every feature.
-        </Text>
+        <Text tone="muted">{describePitch(chosenCount)}</Text>
       </View>
       <Plans store={store} />
       <Button label="Not now" kind="secondary" onPress={onClose} />

@@ -14,7 +14,13 @@ import { manageSubscription } from '../purchases';
 import type { EntitlementService } from '../types';
 import { RestoreButton } from './RestoreButton';
 
-export function SubscriptionCard({ store }: { store: EntitlementService }) {
+interface Props {
+  store: EntitlementService;
+  /** A plan only adds blocked apps, so none is offered to someone who cannot block any. */
+  canBlock: boolean;
+}
+
+export function SubscriptionCard({ store, canBlock }: Props) {
   const entitlement = useEntitlement();
   const { title, detail } = describeStatus(entitlement);
   const { run, busy, failure } = useAttempt();
@@ -26,7 +32,7 @@ export function SubscriptionCard({ store }: { store: EntitlementService }) {
           {detail}
         </Text>
       </View>
-      {!isSubscribed(entitlement) && (
+      {canBlock && !isSubscribed(entitlement) && (
         <Button label="See plans" kind="secondary" onPress={() => router.navigate('/paywall')} />
       )}
       <View>

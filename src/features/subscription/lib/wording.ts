@@ -3,10 +3,18 @@ import moment from 'moment';
 import { formatCount } from '@/shared/format';
 
 import type { Entitlement, Offer, Plan } from '../types';
+import { FREE_LIMIT } from './freeLimit';
 
 export const PLAN_NAMES: Record<Plan, string> = { yearly: 'Yearly', monthly: 'Monthly' };
 
 const PERIODS: Record<Plan, string> = { yearly: 'year', monthly: 'month' };
+
+/** The count can come from a link, so one that makes no sense is left out. */
+export function describePitch(chosenCount = 0): string {
+  const isOver = Number.isSafeInteger(chosenCount) && chosenCount > FREE_LIMIT;
+  const limit = `blocks ${FREE_LIMIT} app, category or website. A plan blocks as many as you like.`;
+  return isOver ? `You chose ${chosenCount}, but free use ${limit}` : `Free use ${limit}`;
+}
 
 export function describePrice({ plan, price }: Offer): string {
   return `${price} / ${PERIODS[plan]}`;

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { createStoredValue } from '@/shared/storage/storedValue';
+import { createStoredValue, keepThroughReset } from '@/shared/storage/storedValue';
 
 import { isEntitlement, isSubscribed, NO_ENTITLEMENT } from '../lib/entitlement';
 import type { Entitlement, EntitlementService, Offer, Plan } from '../types';
@@ -9,8 +9,12 @@ import type { Entitlement, EntitlementService, Offer, Plan } from '../types';
 
 const TRIAL = { count: 7, unit: 'day' } as const;
 
+// A plan belongs to the store account, and not to the app's data.
+const KEY = 'pretendStore';
+keepThroughReset(KEY);
+
 const record = createStoredValue<Entitlement>({
-  key: 'pretendStore',
+  key: KEY,
   initial: NO_ENTITLEMENT,
   isValid: isEntitlement,
 });
@@ -36,7 +40,12 @@ async function getEntitlement(): Promise<Entitlement> {
   return { ...stored, status, lastVerifiedAt: new Date().toISOString() };
 }
 
+function needNetwork(): void {
+  if (!navigator.onLine) throw new Error('The browser is offline.');
+}
+
 async function getOffers(): Promise<Offer[]> {
+  needNetwork();
   const trial = (await record.load()).status === 'none' ? TRIAL : null;
   return [
     { plan: 'yearly', price: '$29.99', trial },
@@ -47,13 +56,18 @@ async function getOffers(): Promise<Offer[]> {
 export const localService: EntitlementService = {
   getEntitlement,
   getOffers,
-  restore: getEntitlement,
+  async restore() {
+    needNetwork();
+    return getEntitlement();
+  },
   async startPurchase(plan) {
+    needNetwork();
     await setLocalEntitlement((await record.load()).status === 'none' ? 'trial' : 'active', plan);
     return { outcome: 'purchased', entitlement: await getEntitlement() };
   },
   /** Stands for cancelling in the store, so that the preview can show an expiry. */
   async manage() {
+    needNetwork();
     if (isSubscribed(await record.load())) await setLocalEntitlement('expired');
   },
   onChange: () => () => undefined,

@@ -1,0 +1,1 @@
+export { PretendPrompt as SystemPrompt } from '../preview/PretendPrompt';
