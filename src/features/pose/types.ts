@@ -68,6 +68,8 @@ export interface Attention {
   userAt: Point | null;
   /** True asks for the other people in the picture too. */
   searching: boolean;
+  /** True asks for the user to be read afresh in every frame, even if the picture is still. */
+  closely: boolean;
 }
 
 export interface PoseSourceProps {

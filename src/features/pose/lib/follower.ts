@@ -1,4 +1,4 @@
-import { type Belief, createBelief, isBelievable, isRemembered, updateBelief } from './belief';
+import { type Belief, BELIEVED, CLEAR, createBelief, isRemembered, TRACE, updateBelief, worthOf } from './belief';
 import { type Box, boxAround } from './box';
 import { type ChangeWatch, createChangeWatch, hasChanged, noteSeen } from './change';
 import type { Sighting } from './landmarks';
@@ -16,6 +16,14 @@ import { toSkeleton } from './skeleton';
 import { sweepOf } from './sweep';
 import type { Thumbnail } from './thumbnail';
 
+interface Step {
+  look: Look;
+  /** The look is needless once a sighting of this worth is in hand. */
+  unless: number;
+  /** True where the region is a guess, so that what it finds deserves a closer look. */
+  guessed?: boolean;
+}
+
 /** Follows one person from frame to frame, or searches for one. */
 export interface Follower {
   belief: Belief;
@@ -27,8 +35,15 @@ export interface Follower {
   swept: number;
   sweptAtChange: number;
   /** What is left to try in this frame, and the best so far. */
-  untried: Look[];
+  untried: Step[];
   best: Sighting | null;
+}
+
+export interface Effort {
+  /** Search in every frame. Otherwise a search takes a few a second, and rests when the picture does. */
+  urgent: boolean;
+  /** Repeat no pose. */
+  closely: boolean;
 }
 
 /** In sizes of the body. It takes in the head, the hands and the feet. */
@@ -50,37 +65,33 @@ export function createFollower(): Follower {
 }
 
 /** Looks where the body is expected, then asks the detector, then tries one region of the sweep. */
-function looksFor(
-  follower: Follower,
-  thumbnail: Thumbnail,
-  hidden: Box[],
-  detect: boolean
-): Look[] {
+function stepsFor(follower: Follower, thumbnail: Thumbnail, hidden: Box[], detect: boolean): Step[] {
   'worklet';
   const { belief, need, swept } = follower;
+  const { region, clearest } = belief;
   const sweep = sweepOf(thumbnail, hidden);
-  const looks: Look[] = [];
-  if (belief.region) {
-    // Greying out someone who overlaps a known body would hide part of that body.
-    const known = need.skeleton.length > 0;
-    looks.push({ model: 'landmarks', region: belief.region, hidden: known ? [] : hidden });
+  // Greying out someone who overlaps a known body would hide part of that body.
+  const near = { model: 'landmarks', hidden: need.skeleton.length > 0 ? [] : hidden } as const;
+  const steps: Step[] = region ? [{ look: { ...near, region }, unless: BELIEVED }] : [];
+  if (clearest && clearest.region !== region) steps.push({ look: { ...near, region: clearest.region }, unless: CLEAR });
+  if (detect) steps.push({ look: { model: 'detector', region: wholePicture(thumbnail), hidden }, unless: BELIEVED });
+  if (sweep.length > 0) {
+    steps.push({
+      look: { model: 'landmarks', region: sweep[swept % sweep.length], hidden },
+      unless: !belief.wasClear && swept < sweep.length ? CLEAR : BELIEVED,
+      guessed: true,
+    });
   }
-  if (detect) looks.push({ model: 'detector', region: wholePicture(thumbnail), hidden });
-  if (sweep.length > 0)
-    looks.push({ model: 'landmarks', region: sweep[swept % sweep.length], hidden });
-  return looks;
+  return steps;
 }
 
-/**
- * Decides what to look at in this frame, which may be nothing. `hidden` are the other people. A
- * search that is not `urgent` takes a few frames a second, and rests once the picture does.
- */
+/** Decides what to look at in this frame, which may be nothing. `hidden` are the other people. */
 export function planLooks(
   follower: Follower,
   thumbnail: Thumbnail,
   ts: number,
   hidden: Box[],
-  urgent: boolean
+  { urgent, closely }: Effort
 ): void {
   'worklet';
   const { belief, need, changes, place } = follower;
@@ -89,9 +100,9 @@ export function planLooks(
   if (place && need.skeleton.length > 0) {
     const proven = belief.provenAt >= need.lookedAt;
     // A picture that has not changed proves what it proved before.
-    if (proven && mayRepeat(need, ts) && !hasChanged(changes, thumbnail, place, []))
+    if (proven && !closely && mayRepeat(need, ts) && !hasChanged(changes, thumbnail, place, []))
       belief.provenAt = ts;
-    else follower.untried = looksFor(follower, thumbnail, hidden, true);
+    else follower.untried = stepsFor(follower, thumbnail, hidden, true);
     return;
   }
   const waitedMs = ts - need.lookedAt;
@@ -102,7 +113,7 @@ export function planLooks(
   const sweeping = follower.swept - follower.sweptAtChange < sweepOf(thumbnail, hidden).length;
   const overdue = waitedMs >= LONGEST_REPEAT_MS;
   if (!urgent && !sweeping && !overdue) return;
-  follower.untried = looksFor(
+  follower.untried = stepsFor(
     follower,
     thumbnail,
     hidden,
@@ -110,22 +121,21 @@ export function planLooks(
   );
 }
 
-/** Takes what the first of the untried looks found. */
+/** Takes what the first of the untried steps found. */
 export function takeFinding(follower: Follower, finding: Finding, ts: number): void {
   'worklet';
-  const { model, region, hidden } = follower.untried.shift()!;
-  if (model === 'detector') {
-    if (finding)
-      follower.untried.unshift({ model: 'landmarks', region: finding as Region, hidden });
-    return;
+  const { belief, untried } = follower;
+  const { look, unless, guessed } = untried.shift()!;
+  const lookAt = (region: Region) => untried.unshift({ look: { ...look, model: 'landmarks', region }, unless });
+  if (finding && look.model === 'detector') lookAt(finding as Region);
+  if (finding && look.model === 'landmarks') {
+    const sighting = { ...(finding as Sighting), examined: look.region };
+    const worth = worthOf(belief, sighting, ts);
+    if (worth > worthOf(belief, follower.best, ts)) follower.best = sighting;
+    if (guessed && worth >= TRACE) lookAt(sighting.region);
   }
-  const sighting = finding && { ...(finding as Sighting), examined: region };
-  if (sighting && isBelievable(follower.belief, sighting, ts)) {
-    follower.best = sighting;
-    follower.untried = [];
-  } else if ((sighting?.evidence ?? 0) > (follower.best?.evidence ?? 0)) {
-    follower.best = sighting;
-  }
+  const inHand = worthOf(belief, follower.best, ts);
+  follower.untried = untried.filter((step) => inHand < step.unless);
 }
 
 /** Call once the looks of a frame are done, if it had any. */
@@ -139,6 +149,6 @@ export function concludeLooks(follower: Follower, thumbnail: Thumbnail, ts: numb
   noteSeen(follower.changes, thumbnail, found ? need.confirmed : !hadBody);
   if (found) follower.place = boxAround(skeleton, PLACE_MARGIN);
   else if (!isRemembered(belief, ts)) follower.place = null;
-  follower.swept = found ? 0 : follower.swept + 1;
-  if (found) follower.sweptAtChange = 0;
+  follower.swept++;
+  if (found && belief.wasClear) follower.swept = follower.sweptAtChange = 0;
 }

@@ -12,10 +12,10 @@ import {
 } from './skeleton';
 
 export const EMPTY_ROOM_FPS = 4.1;
-const UNTIMED_FPS = 12;
+const UNTIMED_FPS = 10;
 const MIN_MOVING_FPS = 6;
 /** Enough that one of them falls close to the top and one close to the bottom. */
-const FRAMES_PER_STROKE = 6.5;
+const FRAMES_PER_STROKE = 5.5;
 /** In sizes of the body. A quick rep after slow ones shows in its speed before its tempo. */
 const LONGEST_STEP = 0.07;
 const FORGET_TEMPO_MS = 500;

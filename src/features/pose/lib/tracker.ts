@@ -20,7 +20,7 @@ export interface Tracker {
   startedAt: number | null;
   /** The first follows the user. */
   followers: Follower[];
-  frame: { ts: number; thumbnail: Thumbnail; searching: boolean; turn: number } | null;
+  frame: { ts: number; thumbnail: Thumbnail; attention: Attention; turn: number } | null;
 }
 
 /** The user, a partner and a poster. Each one who moves costs as much as the user does. */
@@ -78,11 +78,11 @@ function nextTurn(tracker: Tracker): Look | null {
     const follower = followers[frame.turn];
     const isFirst = frame.turn === 0;
     // While the first has nobody, its own search covers the picture.
-    if (!isFirst && !follower.place && !(frame.searching && hasBody(followers[0]))) continue;
+    if (!isFirst && !follower.place && !(frame.attention.searching && hasBody(followers[0]))) continue;
     const others = followers.filter((other) => other !== follower && hasBody(other));
     const hidden = others.map(({ place }) => place!);
-    planLooks(follower, frame.thumbnail, frame.ts, hidden, isFirst && isUrgent(tracker, frame.ts));
-    if (follower.untried.length > 0) return follower.untried[0];
+    planLooks(follower, frame.thumbnail, frame.ts, hidden, { urgent: isFirst && isUrgent(tracker, frame.ts), closely: isFirst && frame.attention.closely });
+    if (follower.untried.length > 0) return follower.untried[0].look;
   }
   return null;
 }
@@ -96,7 +96,7 @@ export function beginFrame(
   'worklet';
   tracker.startedAt ??= ts;
   tracker.followers = arrange(tracker.followers, attention);
-  tracker.frame = { ts, thumbnail, searching: attention.searching, turn: -1 };
+  tracker.frame = { ts, thumbnail, attention, turn: -1 };
   return nextTurn(tracker);
 }
 
@@ -105,7 +105,7 @@ export function continueFrame(tracker: Tracker, finding: Finding): Look | null {
   const { ts, thumbnail, turn } = tracker.frame!;
   const follower = tracker.followers[turn];
   takeFinding(follower, finding, ts);
-  if (follower.untried.length > 0) return follower.untried[0];
+  if (follower.untried.length > 0) return follower.untried[0].look;
   concludeLooks(follower, thumbnail, ts);
   return nextTurn(tracker);
 }

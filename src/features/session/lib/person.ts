@@ -69,6 +69,12 @@ export function isMidSet({ scoredAt, workedAt }: Person, ts: number): boolean {
   return working || ts - scoredAt <= PAUSE_IN_SET_MS;
 }
 
+/** True when a set is going wrong, which may be only one misread pose that the source repeats. */
+export function isBeingRefused(person: Person, ts: number): boolean {
+  const { lastTry } = person.counter.read();
+  return isMidSet(person, ts) && Boolean(lastTry?.refusedBy) && lastTry?.to === ts;
+}
+
 export function isOwed({ counter, settled }: Person): boolean {
   return exceeds(counter.read(), settled);
 }

@@ -8,6 +8,7 @@ import type { Exercise } from '@/shared/exercises';
 
 import {
   createPerson,
+  isBeingRefused,
   isMidSet,
   isOwed,
   mismatchWith,
@@ -47,6 +48,7 @@ export function createUser(exercise: Exercise): User {
   let rival: { person: Person; since: number } | null = null;
   let earned = NO_EARNINGS;
   let searching = true;
+  let closely = false;
 
   /** Says who each body is. One that is like nobody's is someone new. */
   function recognise(bodies: Body[], counting: boolean): Person[] {
@@ -113,6 +115,7 @@ export function createUser(exercise: Exercise): User {
 
       const jumped = seen.length > 0 && !seen.includes(user);
       searching = jumped || !isMidSet(user, ts);
+      closely = isBeingRefused(user, ts);
       return seen.includes(user);
     },
     interrupt() {
@@ -124,7 +127,7 @@ export function createUser(exercise: Exercise): User {
     read: () => ({
       ...(user?.counter ?? nobody).read(),
       ...earned,
-      attention: { userAt: user && placeOf(user.body), searching },
+      attention: { userAt: user && placeOf(user.body), searching, closely },
     }),
   };
 }
