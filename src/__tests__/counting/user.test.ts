@@ -51,6 +51,7 @@ const fidgeting = person(squat({ reps: 40, depth: 0.12, ms: 1500 }));
 describe.each([
   ['still', still],
   ['moving', fidgeting],
+  ['seated', person([stand(1500), squat({ riseTo: 0.9, ms: 1000 }), hold(60_000)])],
 ])('beside a %s bystander who was there first', (_, bystander) => {
   test.each([
     ['squat', set(8), {}, { reps: 8 }],
@@ -104,6 +105,13 @@ test('nobody is searched for in the middle of a set, and they are again in a res
   const searched = views.filter(({ attention }) => attention.searching).map(({ ts }) => ts);
   expect(searched.filter((ts) => ts > 3200 && ts < 19_000)).toEqual([]);
   expect(searched.at(-1)).toBeGreaterThan(21_000);
+});
+
+test('a hold that goes wrong is watched closely, and a rest is not', () => {
+  const script = [plank(4000), plank(1000, { hipAngle: 140 }), stand(6000)];
+  const { views } = playRoom('plank', 11_000, [person(script, FLOOR_WORK)]);
+  const closelyAt = (ms) => views.find(({ ts }) => ts >= ms).attention.closely;
+  expect([3900, 4600, 10_000].map(closelyAt)).toEqual([false, true, false]);
 });
 
 describe('one moment is paid once', () => {

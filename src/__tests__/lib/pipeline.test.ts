@@ -74,6 +74,8 @@ describe('belief in a body', () => {
 test.each([
   ['visible', {}, 0.9],
   ['visible, but outside the picture', { x: -20 }, 0],
+  ['half seen, at the edge', { x: 20, visibility: 0.6 }, 0.35],
+  ['half seen, at the edge, with a clear peak', { x: 20, visibility: 0.6, peak: 0.7 }, 0.6],
   ['visible, but said to be absent', { presence: 0.3 }, 0],
   ['unsure, with a clear heatmap peak', { visibility: 0.3, peak: 0.75 }, 0.65],
   ['unsure, with the peak that any picture gives', { visibility: 0.3, peak: 0.5 }, 0.4],

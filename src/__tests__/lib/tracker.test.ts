@@ -2,6 +2,7 @@ import { examine } from '@/features/pose/lib/examine';
 import { isFrameDue } from '@/features/pose/lib/pacing';
 import { unpackPose } from '@/features/pose/lib/packedPose';
 import { shotOf } from '@/features/pose/lib/shot';
+import { thumbnailOf } from '@/features/pose/lib/thumbnail';
 import { createTracker } from '@/features/pose/lib/tracker';
 
 import {
@@ -91,6 +92,56 @@ describe('one person', () => {
   );
 });
 
+describe('a body that is hard to see', () => {
+  const AROUND_BODY = { x: 240, y: 240, side: 400, angle: 0 };
+  const joints = Object.values(DOTS)
+    .slice(0, 13)
+    .map(([x, y]) => ({ x, y, visibility: 1, presence: 1, peak: 1, world: { x: 0, y: 0, z: 0 } }));
+
+  /** The first 2 s, with a model whose `find` gives evidence and the next region for each region. */
+  async function evidenceSeen(find) {
+    const tracker = createTracker(15);
+    const thumbnail = thumbnailOf(nobody);
+    const seen = [];
+    for (let ts = 0; ts < 2000; ts += 100) {
+      const shot = {
+        ts,
+        thumbnail,
+        find: async ({ model, region }) =>
+          model === 'detector' ? AROUND_BODY : { landmarks: joints, ...find(region) },
+      };
+      await examine(tracker, shot, { ...ALONE, closely: true });
+      seen.push(tracker.followers[0].best.evidence);
+    }
+    return seen;
+  }
+
+  test('a region that drifts into a poor view goes back to the clear one', async () => {
+    const drifting = (region) => ({
+      evidence: 0.75 - (region.x - 240) / 100,
+      region: { ...region, x: region.x + 5 },
+    });
+    expect(Math.min(...(await evidenceSeen(drifting)))).toBeGreaterThanOrEqual(0.64);
+  });
+
+  test('a poor first reading gives way to a clear one from the sweep', async () => {
+    const betterLevel = (region) => ({ evidence: region.angle < 0 ? 0.8 : 0.6, region });
+    expect((await evidenceSeen(betterLevel)).slice(3)).toEqual(Array(17).fill(0.8));
+  });
+
+  test('a known body is not doubted anew after its pose has been repeated', async () => {
+    const tracker = createTracker(15);
+    const lengths = [];
+    for (let ts = 0; ts < 4000; ts += 100) {
+      const sighting = { landmarks: joints, evidence: ts < 1000 ? 0.7 : 0.55, region: AROUND_BODY };
+      const find = async ({ model }) => (model === 'detector' ? AROUND_BODY : sighting);
+      const pose = await examine(tracker, { ts, thumbnail: thumbnailOf(nobody), find }, ALONE);
+      lengths.push(unpackPose(pose).keypoints.length);
+    }
+    expect(lengths).toEqual(Array(40).fill(13));
+  });
+});
+
 describe('a picture that has not changed', () => {
   /** Shades the background. The dots' own colours are left for the models to read. */
   function shaded(picture, greyAt) {
@@ -135,6 +186,13 @@ describe('a picture that has not changed', () => {
       expect(noses(after(frames, 6000)[0])).toEqual(near(DOTS[0][0] + 14));
     }
   );
+
+  test('is read in every frame when the session asks', async () => {
+    const frames = await film(3000, () => body, {
+      attentionAt: () => ({ ...ALONE, closely: true }),
+    });
+    expect(modelTimes(frames)).toHaveLength(frames.length);
+  });
 
   test('a user who leaves is missed in the next frame', async () => {
     const frames = await film(3300, (ts) => (ts < 3200 ? body : nobody));

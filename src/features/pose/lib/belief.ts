@@ -84,7 +84,12 @@ function noteView(belief: Belief, { evidence, examined, region }: Sighting): Reg
   const wentBack = examined === clearest?.region;
   if (evidence < CLEAR_VIEW) {
     belief.clearest = null;
-  } else if (!clearest || wentBack || evidence > clearest.evidence || hasLeft(clearest.region, region)) {
+  } else if (
+    !clearest ||
+    wentBack ||
+    evidence > clearest.evidence ||
+    hasLeft(clearest.region, region)
+  ) {
     belief.clearest = { region: examined, evidence };
   }
   return wentBack && belief.clearest && !hasLeft(examined, region) ? examined : region;

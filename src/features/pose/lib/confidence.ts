@@ -5,6 +5,9 @@ import type { Landmark } from './landmarks';
 const PEAK_DISCOUNT = 0.1;
 /** In pixels. The model cannot place a joint more exactly, so one this far out is on the edge. */
 const EDGE_TOLERANCE = 6;
+/** The model draws a joint that is just out of the picture up to this far in, half sure of it. */
+const EDGE_BAND = 32;
+const EDGE_DISCOUNT = 0.25;
 
 /**
  * The model's visibility stays high outside the picture, and sinks for a plainly visible knee when
@@ -13,6 +16,7 @@ const EDGE_TOLERANCE = 6;
 export function jointConfidence(landmark: Landmark, picture: Size): number {
   'worklet';
   const { x, y, presence, visibility, peak } = landmark;
-  const inside = Math.max(-x, -y, x - picture.width, y - picture.height) <= EDGE_TOLERANCE;
-  return inside && presence >= 0.5 ? Math.max(visibility, peak - PEAK_DISCOUNT) : 0;
+  const inset = Math.min(x, y, picture.width - x, picture.height - y);
+  if (!(inset >= -EDGE_TOLERANCE && presence >= 0.5)) return 0;
+  return Math.max(visibility - (inset < EDGE_BAND ? EDGE_DISCOUNT : 0), peak - PEAK_DISCOUNT);
 }

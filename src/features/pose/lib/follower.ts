@@ -1,4 +1,13 @@
-import { type Belief, BELIEVED, CLEAR, createBelief, isRemembered, TRACE, updateBelief, worthOf } from './belief';
+import {
+  type Belief,
+  BELIEVED,
+  CLEAR,
+  createBelief,
+  isRemembered,
+  TRACE,
+  updateBelief,
+  worthOf,
+} from './belief';
 import { type Box, boxAround } from './box';
 import { type ChangeWatch, createChangeWatch, hasChanged, noteSeen } from './change';
 import type { Sighting } from './landmarks';
@@ -65,7 +74,12 @@ export function createFollower(): Follower {
 }
 
 /** Looks where the body is expected, then asks the detector, then tries one region of the sweep. */
-function stepsFor(follower: Follower, thumbnail: Thumbnail, hidden: Box[], detect: boolean): Step[] {
+function stepsFor(
+  follower: Follower,
+  thumbnail: Thumbnail,
+  hidden: Box[],
+  detect: boolean
+): Step[] {
   'worklet';
   const { belief, need, swept } = follower;
   const { region, clearest } = belief;
@@ -73,8 +87,13 @@ function stepsFor(follower: Follower, thumbnail: Thumbnail, hidden: Box[], detec
   // Greying out someone who overlaps a known body would hide part of that body.
   const near = { model: 'landmarks', hidden: need.skeleton.length > 0 ? [] : hidden } as const;
   const steps: Step[] = region ? [{ look: { ...near, region }, unless: BELIEVED }] : [];
-  if (clearest && clearest.region !== region) steps.push({ look: { ...near, region: clearest.region }, unless: CLEAR });
-  if (detect) steps.push({ look: { model: 'detector', region: wholePicture(thumbnail), hidden }, unless: BELIEVED });
+  if (clearest && clearest.region !== region)
+    steps.push({ look: { ...near, region: clearest.region }, unless: CLEAR });
+  if (detect)
+    steps.push({
+      look: { model: 'detector', region: wholePicture(thumbnail), hidden },
+      unless: BELIEVED,
+    });
   if (sweep.length > 0) {
     steps.push({
       look: { model: 'landmarks', region: sweep[swept % sweep.length], hidden },
@@ -126,7 +145,8 @@ export function takeFinding(follower: Follower, finding: Finding, ts: number): v
   'worklet';
   const { belief, untried } = follower;
   const { look, unless, guessed } = untried.shift()!;
-  const lookAt = (region: Region) => untried.unshift({ look: { ...look, model: 'landmarks', region }, unless });
+  const lookAt = (region: Region) =>
+    untried.unshift({ look: { ...look, model: 'landmarks', region }, unless });
   if (finding && look.model === 'detector') lookAt(finding as Region);
   if (finding && look.model === 'landmarks') {
     const sighting = { ...(finding as Sighting), examined: look.region };

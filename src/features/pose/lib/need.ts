@@ -1,8 +1,9 @@
-import { LOST_AFTER_MS, MIN_CONFIDENCE } from '../limits';
+import { LOST_AFTER_MS } from '../limits';
 import { createMovement, isStill, type Movement, noteMovement } from './movement';
 import {
   ELBOWS,
   HIPS,
+  isSeen,
   KNEES,
   middleOf,
   shiftBetween,
@@ -17,7 +18,7 @@ const MIN_MOVING_FPS = 6;
 /** Enough that one of them falls close to the top and one close to the bottom. */
 const FRAMES_PER_STROKE = 5.5;
 /** In sizes of the body. A quick rep after slow ones shows in its speed before its tempo. */
-const LONGEST_STEP = 0.07;
+const LONGEST_STEP = 0.11;
 const FORGET_TEMPO_MS = 500;
 
 /** A pose stands for an unchanged picture this long, so the model still runs once a second. */
@@ -77,18 +78,17 @@ export function noteSkeleton(need: Need, ts: number, skeleton: Skeleton): void {
   if (found) noteMovement(need.movement, ts, skeleton);
   const shift = (pairs: number[]) =>
     found && before.length > 0 ? shiftBetween(before, skeleton, pairs) : NaN;
-  need.confirmed = shift([SHOULDERS, HIPS, KNEES]) < CONFIRMING_SHIFT;
+  const unneeded = found ? freeLimbs(skeleton) : [];
+  need.missedAt = WATCHED_PAIRS.map((pair, at) => {
+    if (isSeen(skeleton, pair)) return null;
+    return unneeded.includes(pair) ? -Infinity : (need.missedAt[at] ?? ts);
+  });
+  need.confirmed =
+    shift([SHOULDERS, HIPS, KNEES]) < CONFIRMING_SHIFT &&
+    WATCHED_PAIRS.every((pair) => isSeen(before, pair) === isSeen(skeleton, pair));
   need.speed = (1000 * shift([SHOULDERS, HIPS])) / (ts - need.lookedAt) || 0;
   need.skeleton = skeleton;
   need.lookedAt = ts;
-  const unneeded = found ? freeLimbs(skeleton) : [];
-  need.missedAt = WATCHED_PAIRS.map((pair, at) => {
-    const seen = skeleton
-      .slice(pair, pair + 2)
-      .some(({ confidence }) => confidence >= MIN_CONFIDENCE);
-    if (seen) return null;
-    return unneeded.includes(pair) ? -Infinity : (need.missedAt[at] ?? ts);
-  });
 }
 
 /** True from when a joint, or the whole body, goes missing until the banner would show. */

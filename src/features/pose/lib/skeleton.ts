@@ -1,3 +1,4 @@
+import { MIN_CONFIDENCE } from '../limits';
 import type { Keypoint, Point, Size } from '../types';
 import { boxAround, sizeOf } from './box';
 import { jointConfidence } from './confidence';
@@ -21,6 +22,12 @@ export function toSkeleton(landmarks: Landmark[], picture: Size): Skeleton {
     const y = confidence > 0 ? Math.min(picture.height, Math.max(0, landmark.y)) : landmark.y;
     return { x, y, confidence, world: landmark.world };
   });
+}
+
+/** On either side. */
+export function isSeen(skeleton: Skeleton, pair: number): boolean {
+  'worklet';
+  return skeleton.slice(pair, pair + 2).some(({ confidence }) => confidence >= MIN_CONFIDENCE);
 }
 
 export function middleOf(skeleton: Skeleton, pair: number): Point {

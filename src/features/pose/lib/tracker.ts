@@ -78,10 +78,14 @@ function nextTurn(tracker: Tracker): Look | null {
     const follower = followers[frame.turn];
     const isFirst = frame.turn === 0;
     // While the first has nobody, its own search covers the picture.
-    if (!isFirst && !follower.place && !(frame.attention.searching && hasBody(followers[0]))) continue;
+    if (!isFirst && !follower.place && !(frame.attention.searching && hasBody(followers[0])))
+      continue;
     const others = followers.filter((other) => other !== follower && hasBody(other));
     const hidden = others.map(({ place }) => place!);
-    planLooks(follower, frame.thumbnail, frame.ts, hidden, { urgent: isFirst && isUrgent(tracker, frame.ts), closely: isFirst && frame.attention.closely });
+    planLooks(follower, frame.thumbnail, frame.ts, hidden, {
+      urgent: isFirst && isUrgent(tracker, frame.ts),
+      closely: isFirst && frame.attention.closely,
+    });
     if (follower.untried.length > 0) return follower.untried[0].look;
   }
   return null;

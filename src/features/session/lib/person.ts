@@ -7,7 +7,8 @@ export type Earnings = Pick<Reading, 'reps' | 'heldSeconds'>;
 export const NO_EARNINGS: Earnings = { reps: 0, heldSeconds: 0 };
 
 const PAUSE_IN_SET_MS = 3000;
-const PAUSE_IN_REP_MS = 1000;
+/** Someone who has been down for longer than this may have sat down. */
+const USUAL_REP_MS = 3000;
 const TRAIL_MS = 700;
 
 /** Someone in the picture. Each has their own counter, so that no rep is made of two people. */
@@ -18,23 +19,25 @@ export interface Person {
   counter: Counter;
   /** Tells what they are doing while nothing counts, and is never paid. */
   rehearsal: Counter;
-  activity: Activity;
-  /** When they last made a rep or a second, paid or not, and when they were last working. */
+  /** From whichever of the two was fed last. */
+  reading: Reading;
+  /** When they last made a rep or a second, paid or not, and when they last began to work. */
   scoredAt: number;
-  workedAt: number;
+  startedAt: number;
   /** What their counter stood at when it was last paid, or passed over. */
   settled: Earnings;
 }
 
 export function createPerson(body: Body, { createCounter }: ExerciseRules): Person {
+  const counter = createCounter();
   return {
     body,
     trail: [],
-    counter: createCounter(),
+    counter,
     rehearsal: createCounter(),
-    activity: 'outOfPosition',
+    reading: counter.read(),
     scoredAt: -Infinity,
-    workedAt: -Infinity,
+    startedAt: -Infinity,
     settled: NO_EARNINGS,
   };
 }
@@ -58,20 +61,31 @@ export function notePose(person: Person, body: Body, counting: boolean): void {
     ({ ts }) => Math.abs(body.ts - ts) <= TRAIL_MS
   );
   person.body = body;
-  person.activity = now.activity;
-  if (now.activity === 'working') person.workedAt = body.ts;
+  if (now.activity === 'working' && person.reading.activity !== 'working')
+    person.startedAt = body.ts;
+  person.reading = now;
   if (exceeds(now, before)) person.scoredAt = body.ts;
 }
 
-/** True in a set, however slow its reps. Moving about without ever making one is not a set. */
-export function isMidSet({ scoredAt, workedAt }: Person, ts: number): boolean {
-  const working = Number.isFinite(scoredAt) && ts - workedAt <= PAUSE_IN_REP_MS;
-  return working || ts - scoredAt <= PAUSE_IN_SET_MS;
+/** What they are doing, where a rep that never ends is no longer taken for work. */
+export function activityOf({ reading, startedAt, scoredAt }: Person, ts: number): Activity {
+  const stuck = reading.activity === 'working' && ts - Math.max(startedAt, scoredAt) > USUAL_REP_MS;
+  return stuck ? 'ready' : reading.activity;
+}
+
+export function isMidSet({ scoredAt }: Person, ts: number): boolean {
+  return ts - scoredAt <= PAUSE_IN_SET_MS;
+}
+
+/** True in a rep that may well count. Someone who only fidgets has had tries refused. */
+export function isPromising(person: Person, ts: number): boolean {
+  const fidgets = person.scoredAt === -Infinity && Boolean(person.reading.lastTry?.refusedBy);
+  return !fidgets && activityOf(person, ts) === 'working';
 }
 
 /** True when a set is going wrong, which may be only one misread pose that the source repeats. */
 export function isBeingRefused(person: Person, ts: number): boolean {
-  const { lastTry } = person.counter.read();
+  const { lastTry } = person.reading;
   return isMidSet(person, ts) && Boolean(lastTry?.refusedBy) && lastTry?.to === ts;
 }
 

@@ -7,10 +7,12 @@ import type { Attention, PoseFrame } from '@/features/pose/types';
 import type { Exercise } from '@/shared/exercises';
 
 import {
+  activityOf,
   createPerson,
   isBeingRefused,
   isMidSet,
   isOwed,
+  isPromising,
   mismatchWith,
   NO_EARNINGS,
   notePose,
@@ -65,17 +67,19 @@ export function createUser(exercise: Exercise): User {
     });
   }
 
-  function readiness({ body, activity }: Person, counting: boolean): number {
-    return counting || sidesWith(body, rules.placementJoints).length > 0 ? READINESS[activity] : 0;
+  function readiness(person: Person, ts: number, counting: boolean): number {
+    const placed = counting || sidesWith(person.body, rules.placementJoints).length > 0;
+    return placed ? READINESS[activityOf(person, ts)] : 0;
   }
 
   /** Someone who has a better claim than `current`, and has had it for long enough. */
   function findSuccessor(current: Person, ts: number, counting: boolean): Person | null {
-    const leads = (other: Person) => readiness(other, counting) > readiness(current, counting);
+    const leads = (other: Person) =>
+      readiness(other, ts, counting) > readiness(current, ts, counting);
     const person = others.find(isOwed) ?? (isMidSet(current, ts) ? null : others.find(leads));
     if (person !== rival?.person) rival = person ? { person, since: ts } : null;
     if (!rival) return null;
-    const finishing = current.activity === 'working' ? TIME_TO_FINISH_MS : 0;
+    const finishing = activityOf(current, ts) === 'working' ? TIME_TO_FINISH_MS : 0;
     return ts - rival.since >= (isOwed(rival.person) ? finishing : LEAD_MS) ? rival.person : null;
   }
 
@@ -114,7 +118,8 @@ export function createUser(exercise: Exercise): User {
       if (isOwed(user)) pay(user);
 
       const jumped = seen.length > 0 && !seen.includes(user);
-      searching = jumped || !isMidSet(user, ts);
+      const settled = isMidSet(user, ts) || (others.length === 0 && isPromising(user, ts));
+      searching = jumped || !settled;
       closely = isBeingRefused(user, ts);
       return seen.includes(user);
     },
