@@ -62,6 +62,11 @@ describe('belief in a body', () => {
     expect(believed([0.7, ...Array(6).fill(0.45)]).indexOf(false)).toBe(5);
   });
 
+  test('a body that faded is taken back on less proof than a new one, until it counts as lost', () => {
+    const after = (frames) => believed([0.7, ...Array(frames).fill(0.45), 0.55]).at(-1);
+    expect([after(10), after(20)]).toEqual([true, false]);
+  });
+
   test('an upside-down body needs more proof', () => {
     expect([believed([0.62]), believed([0.62], Math.PI), believed([0.75], Math.PI)]).toEqual([
       [true],

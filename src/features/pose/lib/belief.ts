@@ -1,3 +1,4 @@
+import { LOST_AFTER_MS } from '../limits';
 import type { Landmark, Sighting } from './landmarks';
 import type { Region } from './region';
 
@@ -46,22 +47,24 @@ export function isRemembered(belief: Belief, ts: number): boolean {
   return ts - belief.provenAt <= REMEMBER_PLACE_MS;
 }
 
-function isKnownBody(belief: Belief, sighting: Sighting, ts: number): boolean {
+/** Whether it was seen where a body was proven within the last `ms`. */
+function isKnownBody(belief: Belief, sighting: Sighting, ts: number, ms: number): boolean {
   'worklet';
-  return sighting.examined === belief.region && ts - belief.provenAt <= TRUST_TRACES_MS;
+  return sighting.examined === belief.region && ts - belief.provenAt <= ms;
 }
 
 function isProof(belief: Belief, sighting: Sighting, ts: number): boolean {
   'worklet';
   const { evidence, region } = sighting;
-  if (isKnownBody(belief, sighting, ts)) return evidence >= PROOF_OF_KNOWN_BODY;
+  if (isKnownBody(belief, sighting, ts, LOST_AFTER_MS)) return evidence >= PROOF_OF_KNOWN_BODY;
   const upsideDown = Math.abs(region.angle) > UPSIDE_DOWN_RADIANS;
   return evidence >= (upsideDown ? PROOF_OF_UPSIDE_DOWN_BODY : PROOF_OF_NEW_BODY);
 }
 
 function isBelievable(belief: Belief, sighting: Sighting, ts: number): boolean {
   'worklet';
-  const trusted = isKnownBody(belief, sighting, ts) && sighting.evidence >= TRACE_OF_BODY;
+  const trusted =
+    isKnownBody(belief, sighting, ts, TRUST_TRACES_MS) && sighting.evidence >= TRACE_OF_BODY;
   return trusted || isProof(belief, sighting, ts);
 }
 
