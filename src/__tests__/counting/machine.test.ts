@@ -106,6 +106,13 @@ describe('lost sight', () => {
     expect(views.filter(({ ts, state }) => ts > lostAt && state !== 'lostSight')).toEqual([]);
   });
 
+  test('a knee that is barely seen ends it only once it has lasted', () => {
+    const barely = (ms) => seenAs({ confidence: { knee: 0.53 } }, hold(ms));
+    const lost = [stand(500), absent(2000)];
+    expect(play('squat', [lost, barely(1000)]).state).toBe('lostSight');
+    expect(play('squat', [lost, barely(1400)]).state).toBe('active');
+  });
+
   test('three good frames in a row do not end it, however long they take', () => {
     const frames = perform(stand(8000), { fps: 5 }).map((frame, index) =>
       index > 10 && index % 4 > 0 ? frame : nobody(frame)
@@ -130,14 +137,18 @@ describe('lost sight', () => {
 
   test.each([
     [1300, absent],
+    [1400, absent],
     [1400, silent],
-  ])('one gap of %s ms in a paced plank raises no banner, whenever it comes', (gapMs, gap) => {
-    for (let startMs = 6000; startMs < 6300; startMs += 30) {
-      const script = [plank(startMs), gap(gapMs), plank(6000)];
-      const frames = paced(perform(script, { orientation: 'landscape', fps: 30, noise: 1 }));
-      expect(playFrames('plank', frames)).toMatchObject({ states: ['active'] });
+  ])(
+    'one gap of %s ms in a paced plank raises no banner and keeps the block, whenever it comes',
+    (gapMs, gap) => {
+      for (let startMs = 6000; startMs < 6300; startMs += 30) {
+        const script = [plank(startMs), gap(gapMs), plank(6000)];
+        const frames = paced(perform(script, { orientation: 'landscape', fps: 30, noise: 1 }));
+        expect(playFrames('plank', frames)).toMatchObject({ states: ['active'], reps: 1 });
+      }
     }
-  });
+  );
 
   test('after 3 minutes unseen the session finishes, with its reps', () => {
     const script = (ms) => [stand(500), squat(), silent(ms), absent(100)];

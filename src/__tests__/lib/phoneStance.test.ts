@@ -3,7 +3,8 @@ import { hold, plank, squat, stand } from '@/features/pose/scripted/moves';
 import { perform } from '@/features/pose/scripted/perform';
 import { noticeOf } from '@/features/session/lib/status';
 
-import { coachFrames, rolled, spokenIn, withTilt } from '../support/coaching';
+import { coachFrames, spokenIn, withTilt } from '../support/coaching';
+import { rolled } from '../support/counting';
 import { paced } from '../support/paced';
 
 const READY_MS = 6500;

@@ -2,15 +2,13 @@ import { hold, pose, pushup, squat, stand } from '@/features/pose/scripted/moves
 import { perform } from '@/features/pose/scripted/perform';
 import { onHands } from '@/features/pose/scripted/postures';
 
-import { coachFrames, FILMING, spokenIn } from '../support/coaching';
+import { coachFrames, FILMING, scenesAtHome, spokenIn } from '../support/coaching';
 import { fidget } from '../support/otherMoves';
-import { paced } from '../support/paced';
 
 const READY_MS = 8000;
 const onStraightArms = pose(onHands({ elbow: 170 }), READY_MS);
 
-const play = (exercise, script, fps) =>
-  coachFrames(exercise, paced(perform(script, { ...FILMING[exercise], fps })));
+const play = (exercise, script, fps) => scenesAtHome(exercise, script, { fps });
 const slowDownsIn = (scenes) => scenes.filter(({ status }) => status.title === 'Slow down');
 
 test.each([4, 3, 2])(
@@ -37,7 +35,7 @@ test.each([
   ['shallow reps', 'pushup', [onStraightArms, pushup({ reps: 8, ms: 800, bottom: 122 })], 30],
   ['fidgeting', 'squat', fidget(60_000), 2],
 ])('%s are not told to slow down', (_name, exercise, script, fps) => {
-  expect(slowDownsIn(play(exercise, script, fps))).toEqual([]);
+  expect(slowDownsIn(play(exercise, script, fps)).length).toBe(0);
 });
 
 test('nor is a skeleton that jumps up and down from frame to frame', () => {

@@ -1,10 +1,14 @@
+import { hold, seenAs } from '@/features/pose/scripted/moves';
 import { perform } from '@/features/pose/scripted/perform';
+import { walkBack, walkTo } from '@/features/pose/scripted/walking';
 import { createCoach } from '@/features/session/lib/coach';
 import { createVoice } from '@/features/session/lib/voice';
 
-import { mapKeypoints } from './counting';
+import { paced } from './paced';
 
 const TICK_MS = 100;
+
+export const COUNTDOWN = ['5', '4', '3', '2', '1', 'Go'];
 
 const ON_THE_FLOOR = { height: 0.1, noise: 1, fps: 30 };
 const SIDEWAYS = { ...ON_THE_FLOOR, orientation: 'landscape', pitch: 8, distance: 2.2 };
@@ -40,6 +44,16 @@ export function coachFrames(exercise, frames) {
 export const scenesOf = (exercise, script, filming = {}) =>
   coachFrames(exercise, perform(script, filming));
 
+/** With the phone on the floor, a pixel of noise, and the app's pacing. */
+export const scenesAtHome = (exercise, script, filming = {}) =>
+  coachFrames(exercise, paced(perform(script, { ...FILMING[exercise], ...filming })));
+
+/** Props the phone, walks back, does this, and comes to the phone for Finish. */
+export function wholeVisit(script) {
+  const toThePhone = (ms) => [walkTo({ z: -2, ms }), hold(2000)];
+  return [seenAs({ signal: 'absent' }, toThePhone(100)), walkBack(), script, toThePhone(2000)];
+}
+
 /** Each different notice in turn, as "title / line", with when it came up. */
 export function noticesIn(scenes) {
   return scenes
@@ -57,19 +71,5 @@ export function withTilt(frames, tiltAt) {
   return frames.map((frame) => ({
     ...frame,
     tilt: { lean: 0, roll: 0, handled: false, ...tiltAt(frame.ts) },
-  }));
-}
-
-/** The same frames from a phone that is rolled off level. */
-export function rolled(frames, degrees) {
-  const [cos, sin] = [Math.cos, Math.sin].map((of) => of((degrees * Math.PI) / 180));
-  const turn = (point, cx = 0, cy = 0) => ({
-    ...point,
-    x: cx + (point.x - cx) * cos - (point.y - cy) * sin,
-    y: cy + (point.x - cx) * sin + (point.y - cy) * cos,
-  });
-  return mapKeypoints(frames, (point, { size }) => ({
-    ...turn(point, size.width / 2, size.height / 2),
-    world: turn(point.world),
   }));
 }

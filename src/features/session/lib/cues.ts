@@ -44,13 +44,13 @@ export function countCue(before: Scene, now: Scene, rateTenths: number): Cue | n
 }
 
 /** What the screen advises, as it is said aloud. */
-export function adviceCue({ status: { kind, title, line }, activity }: Scene): Cue | null {
+export function adviceCue({ status: { kind, title, line }, hold }: Scene): Cue | null {
   if (kind === 'fault') return { kind: 'alarm', words: `${title}. ${line}` };
   if (kind === 'lost') return { kind: 'alarm', words: `Can't see you. ${line}` };
   if (kind === 'placing') return { kind: 'advice', words: `${title}. ${line}` };
   if (kind === 'hint' || kind === 'warning') return { kind: 'advice', words: title };
-  // Sight that is only at risk is no reason to interrupt a rep or a hold that is being followed.
-  const atRisk = kind === 'counting' && activity !== 'working' && line;
+  // Sight that is only at risk is no reason to interrupt a hold that is being timed.
+  const atRisk = kind === 'counting' && hold?.phase !== 'holding' && line;
   return atRisk ? { kind: 'advice', words: atRisk } : null;
 }
 

@@ -8,10 +8,11 @@ import type { Keypoint, LimbJoint, PoseFrame, Side, Size } from '@/features/pose
 export type Fix = 'left' | 'right' | 'tiltUp' | 'tiltDown' | 'sideways' | 'back' | 'closer';
 
 /**
- * How sure the model is of the needed joints. 'fading' has lost one by a little while others are
- * clear, as baggy clothes do; 'faint' has lost one by a little with none clear, as dim light does.
+ * How sure the model is of the needed joints. 'barely' sees one no better than its best guesses at a
+ * joint outside the picture. 'fading' has lost one by a little while others are clear, as baggy
+ * clothes do; 'faint' has lost one by a little with none clear, as dim light does.
  */
-export type Clarity = 'clear' | 'fair' | 'fading' | 'faint' | 'hidden';
+export type Clarity = 'clear' | 'fair' | 'barely' | 'fading' | 'faint' | 'hidden';
 
 export interface Framing {
   /** The needed joints that are not seen, on the side of the body that shows best. */
@@ -24,6 +25,7 @@ export interface Framing {
 }
 
 const FAINT_CONFIDENCE = 0.35;
+const FAIR_CONFIDENCE = 0.6;
 const CLEAR_CONFIDENCE = 0.65;
 /** A lone point says too little about where a body is. */
 const MIN_POINTS = 2;
@@ -68,7 +70,8 @@ function findFix(needed: Keypoint[], frame: PoseFrame, size: Size, warned: boole
 function clarityOf(confidences: number[]): Clarity {
   const weakest = Math.min(...confidences);
   if (weakest >= CLEAR_CONFIDENCE) return 'clear';
-  if (weakest >= MIN_CONFIDENCE) return 'fair';
+  if (weakest >= FAIR_CONFIDENCE) return 'fair';
+  if (weakest >= MIN_CONFIDENCE) return 'barely';
   if (weakest < FAINT_CONFIDENCE) return 'hidden';
   return Math.max(...confidences) >= CLEAR_CONFIDENCE ? 'fading' : 'faint';
 }

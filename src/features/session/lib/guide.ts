@@ -59,12 +59,12 @@ export function createGuide(exercise: Exercise): Guide {
 
   function findCause(present: TimedFraming | null, shaky: boolean, now: number): Cause | null {
     if (phoneFault) return phoneFault;
-    if (last?.fix && now - last.at < FORGET_AFTER_MS) {
-      // Tilting the phone up to someone who stands would lose the floor that they exercise on.
-      const tooTall = last.fix === 'tiltUp' && last.upright && SETUPS[exercise].onTheFloor;
-      return tooTall ? 'standing' : last.fix;
-    }
-    if (now <= headCutOffUntil) return 'upperBody';
+    const fix = last && now - last.at < FORGET_AFTER_MS ? last.fix : null;
+    const cutOff = fix ?? (now <= headCutOffUntil ? 'upperBody' : null);
+    // Tilting the phone up to someone who stands would lose the floor that they exercise on.
+    const tooTall = cutOff === 'tiltUp' || cutOff === 'upperBody';
+    if (tooTall && last?.upright && SETUPS[exercise].onTheFloor) return 'standing';
+    if (cutOff) return cutOff;
     if (!shaky && present?.missing.length === 0) return null;
     if (dark) return 'dark';
     if (!present) return null;

@@ -14,13 +14,15 @@ export interface HoldProgress {
 const STARTED_AFTER_MS = 500;
 /** Someone who stops on hearing the count takes about this long to come down. */
 const MIN_LOST_SECONDS = 3;
+/** The reason for a break comes a moment after it, and is the thing to hear first. */
+const WAIT_FOR_REASON_MS = 250;
 const SHOW_END_MS = 4000;
 
 /** Turns a hold's readings into what the user must be told: its start, its next pay and its end. */
 export function createHoldWatch(): (reading: Reading, now: number) => HoldProgress {
   let hold: { startedAt: number; repsBefore: number; unpaidSeconds: number } | null = null;
   let end: { at: number; phase: 'broken' | 'ended' } | null = null;
-  let holding = false;
+  let shown: HoldProgress | null = null;
 
   return ({ activity, progress, reps }, now) => {
     if (activity === 'working') {
@@ -28,15 +30,18 @@ export function createHoldWatch(): (reading: Reading, now: number) => HoldProgre
       hold.unpaidSeconds = progress * PLANK_SECONDS_PER_REP;
     } else if (hold) {
       const finished = reps > hold.repsBefore && hold.unpaidSeconds < MIN_LOST_SECONDS;
-      if (holding) end = { at: now, phase: finished ? 'ended' : 'broken' };
+      if (shown?.phase === 'holding') end = { at: now, phase: finished ? 'ended' : 'broken' };
       hold = null;
     }
-    holding = hold !== null && now - hold.startedAt >= STARTED_AFTER_MS;
+    if (shown && end && now - end.at < WAIT_FOR_REASON_MS) return shown;
+
+    const holding = hold !== null && now - hold.startedAt >= STARTED_AFTER_MS;
     const idle = end && now - end.at < SHOW_END_MS ? end.phase : 'waiting';
-    return {
+    shown = {
       phase: holding ? 'holding' : idle,
       paidSeconds: (reps - (hold?.repsBefore ?? reps)) * PLANK_SECONDS_PER_REP,
       secondsToPay: Math.ceil(PLANK_SECONDS_PER_REP - (hold?.unpaidSeconds ?? 0)),
     };
+    return shown;
   };
 }

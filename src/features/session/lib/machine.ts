@@ -12,6 +12,8 @@ import { createUser } from './user';
 export const COUNTDOWN_MS = 5000;
 export const GIVE_UP_AFTER_MS = 3 * 60 * 1000;
 const PLACED_AFTER_MS = 600;
+/** A joint that the model only guesses at does not stay over the limit for this long. */
+const NO_GUESS_AFTER_MS = 1200;
 /** Sight that is lost again this soon, with nothing counted, is coming and going. */
 const RELAPSE_WITHIN_MS = 10_000;
 /** It must then be clear, or last this long, so that the banner does not flash in poor light. */
@@ -60,8 +62,10 @@ export function createSession(
   }
 
   function isFoundAgain(frame: PoseFrame): boolean {
-    const doubted = relapsed && readFraming(frame, joints)?.clarity !== 'clear';
-    return sight.steadyForMs() >= (doubted ? TRUSTED_AGAIN_AFTER_MS : STEADY_AFTER_MS);
+    const clarity = readFraming(frame, joints)?.clarity;
+    const steadyMs = sight.steadyForMs();
+    if (relapsed && clarity !== 'clear') return steadyMs >= TRUSTED_AGAIN_AFTER_MS;
+    return steadyMs >= (clarity === 'barely' ? NO_GUESS_AFTER_MS : STEADY_AFTER_MS);
   }
 
   return {

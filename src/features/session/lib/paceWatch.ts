@@ -20,13 +20,13 @@ interface Extreme {
 }
 
 /** In lengths of the longest bone. Less is sway, or the model's tremor. */
-const MIN_STROKE = 0.15;
+const MIN_STROKE = 0.2;
 /** With this few frames to a rep, often none falls near its top or its bottom. */
 const TOO_FEW_FRAMES = 5;
 /** Nobody does a rep this fast, so it is the skeleton that jumped. */
 const MIN_REP_MS = 450;
-/** With frames further apart, two or three fast reps can look like one slow one, which counts. */
-const HIDES_A_REP_MS = 350;
+/** The fastest reps that are meant to count. */
+const FAST_REP_MS = 600;
 /** Outlasts the next few reps, so that the advice holds still while some of them count. */
 const SHOW_FOR_MS = 5000;
 /** A run of fast reps can pass for one slow one, so the advice waits to see what follows it. */
@@ -39,22 +39,26 @@ function longestBone(body: Body): number {
   ]);
 }
 
-/** Watches the shoulders rise and fall, and counts the frames from each top to the next. */
+/** Watches the shoulders rise and fall, and counts the frames that each rep gets. */
 export function createPaceWatch(): PaceWatch {
   let frame = 0;
   let rising = true;
   let extreme: Extreme | null = null;
-  let lastTop: (Extreme & { reps: number }) | null = null;
+  /** The last two, so that each turn can be compared with the one a whole rep before it. */
+  let turns: (Extreme & { reps: number })[] = [];
   let showUntil = -Infinity;
 
-  function noteTop(top: Extreme, reps: number, now: number): void {
-    const before = lastTop;
-    lastTop = { ...top, reps };
+  function noteTurn(turn: Extreme, reps: number, now: number): void {
+    const before = turns.at(-2);
+    turns = [...turns.slice(-1), { ...turn, reps }];
     if (!before) return;
-    const [frames, ms] = [top.frame - before.frame, top.at - before.at];
+    const [frames, ms] = [turn.frame - before.frame, turn.at - before.at];
     const paid = reps > before.reps;
     const rushed = frames <= TOO_FEW_FRAMES && ms >= MIN_REP_MS && ms <= frames * MAX_FRAME_GAP_MS;
-    if (rushed && (!paid || ms / frames > HIDES_A_REP_MS)) showUntil = now + SHOW_FOR_MS;
+    // As a wheel on film seems to turn slowly, `frames - 1` fast reps would look like this one.
+    const mayHideReps = ms >= (frames - 1) * FAST_REP_MS;
+    // The count comes at the top, so only there is a missing one certain.
+    if (rushed && (mayHideReps || (rising && !paid))) showUntil = now + SHOW_FOR_MS;
     if (!rushed && paid) showUntil = Math.min(showUntil, now + SHOW_AFTER_SLOW_REP_MS);
   }
 
@@ -69,7 +73,7 @@ export function createPaceWatch(): PaceWatch {
       const turnedBy = rising ? y - extreme.y : extreme.y - y;
       if (turnedBy <= 0) extreme = here;
       if (!(turnedBy >= MIN_STROKE * longestBone(body))) return;
-      if (rising) noteTop(extreme, reps, now);
+      noteTurn(extreme, reps, now);
       rising = !rising;
       extreme = here;
     },

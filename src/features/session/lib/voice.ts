@@ -1,3 +1,5 @@
+import { clamp } from '@/shared/math';
+
 import type { Scene } from './coach';
 import {
   adviceCue,
@@ -9,7 +11,7 @@ import {
   minutesEarned,
   tellsMinutes,
 } from './cues';
-import { isCounting, type Status, type StatusKind } from './status';
+import { isCounting, type Status } from './status';
 
 /** Give it every scene in turn. It answers with what to start saying, if anything. */
 export type Voice = (scene: Scene, now: number) => Cue | null;
@@ -41,9 +43,11 @@ export function speakingMs(words: string): number {
 const givesReason = ({ kind }: Status): boolean => kind === 'hint' || kind === 'warning';
 
 /** How long advice waits, in case the user is about to put the matter right unasked. */
-function patienceMs({ kind, cause }: Status, cameFrom: StatusKind): number {
-  if (kind === 'placing') return cameFrom === 'countdown' ? 0 : PLACING_PATIENCE_MS;
-  return kind === 'counting' || SIGNS_OF_FINISHING.includes(cause) ? PATIENCE_MS : 0;
+function patienceMs({ kind, cause }: Status, cameFrom: Scene, nextCountMs: number): number {
+  if (kind === 'counting') return clamp(nextCountMs, PATIENCE_MS, REPEAT_REMINDER_MS);
+  if (kind === 'placing') return cameFrom.state === 'countdown' ? 0 : PLACING_PATIENCE_MS;
+  const finishing = SIGNS_OF_FINISHING.includes(cause) && cameFrom.hold?.phase !== 'holding';
+  return finishing ? PATIENCE_MS : 0;
 }
 
 /**
@@ -53,10 +57,11 @@ function patienceMs({ kind, cause }: Status, cameFrom: StatusKind): number {
  */
 export function createVoice(first: Scene, startedAt: number, rateTenths: number): Voice {
   let before = first;
-  let cameFrom = first.status.kind;
+  let cameFrom = first;
   let silentAt = startedAt;
   let countedAt = startedAt;
-  let nextCountBy = startedAt;
+  /** How long after the last count the next is overdue, going by the one before. */
+  let nextCountMs = 0;
   let waitingSince = startedAt;
   let advised: { words: string; at: number } | null = null;
   let holdNews: HoldNews | null = null;
@@ -66,12 +71,12 @@ export function createVoice(first: Scene, startedAt: number, rateTenths: number)
   function follow(scene: Scene, now: number): void {
     const { kind, line } = scene.status;
     if (scene.reps > before.reps) {
-      nextCountBy = now + Math.min(MAX_WAIT_FOR_COUNT_MS, (now - countedAt) * OVERDUE_SHARE);
+      nextCountMs = before.reps > 0 ? (now - countedAt) * OVERDUE_SHARE : 0;
       countedAt = waitingSince = now;
       if (tellsMinutes(scene)) repsTotalled = scene.reps;
     }
     if (kind !== before.status.kind) {
-      cameFrom = before.status.kind;
+      cameFrom = before;
       waitingSince = now;
       // Losing sight afresh is news, however lately it was last said.
       if (!isCounting(kind)) advised = null;
@@ -86,7 +91,7 @@ export function createVoice(first: Scene, startedAt: number, rateTenths: number)
 
   function advise(scene: Scene, now: number): Cue | null {
     const cue = adviceCue(scene);
-    if (!cue || now - waitingSince < patienceMs(scene.status, cameFrom)) return null;
+    if (!cue || now - waitingSince < patienceMs(scene.status, cameFrom, nextCountMs)) return null;
     const repeatMs = givesReason(scene.status) ? REPEAT_REASON_MS : REPEAT_REMINDER_MS;
     if (advised?.words === cue.words && now - advised.at < repeatMs) return null;
     advised = { words: cue.words, at: now };
@@ -112,7 +117,8 @@ export function createVoice(first: Scene, startedAt: number, rateTenths: number)
     follow(scene, now);
     const count = countCue(before, scene, rateTenths);
     before = scene;
-    const mustWait = now < Math.max(silentAt, nextCountBy);
+    const mustWait =
+      now < Math.max(silentAt, countedAt + Math.min(nextCountMs, MAX_WAIT_FOR_COUNT_MS));
     const cue =
       count ??
       (mustWait ? null : (advise(scene, now) ?? tellHold(scene) ?? tellMinutes(scene, now)));
