@@ -11,6 +11,7 @@ import {
 } from '@/features/pose/scripted/moves';
 import { perform } from '@/features/pose/scripted/perform';
 import { createSession } from '@/features/session/lib/machine';
+import { createSight } from '@/features/session/lib/sight';
 
 import { mapKeypoints, ON_THE_FLOOR, play, playFrames } from '../support/counting';
 import { paced } from '../support/paced';
@@ -77,6 +78,12 @@ describe('lost sight', () => {
     expect(session.view().state).toBe('active');
     session.tick(lastSeen + afterMs + 2);
     expect(session.view().state).toBe('lostSight');
+  });
+
+  test('with uneven frames, allows for the longer wait', () => {
+    const sight = createSight(0);
+    [0, 350, 550].forEach((now) => sight.note(true, now));
+    expect([2390, 2410].map(sight.isLost)).toEqual([false, true]);
   });
 
   test('discards the rep under way, keeps the others, and resumes with no countdown', () => {

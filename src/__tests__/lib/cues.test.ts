@@ -11,7 +11,7 @@ import {
 import { perform } from '@/features/pose/scripted/perform';
 import { walkBack, walkOut, walkTo } from '@/features/pose/scripted/walking';
 import { minutesEarned } from '@/features/session/lib/cues';
-import { speakingMs } from '@/features/session/lib/voice';
+import { createVoice, speakingMs } from '@/features/session/lib/voice';
 
 import {
   coachFrames,
@@ -180,6 +180,38 @@ test('in a fast set with some shallow reps, advice never talks over a count', ()
   );
   expect(spokenIn(cues).filter((words) => words === 'Go lower')).toHaveLength(3);
   expect(clashes).toEqual([]);
+});
+
+test('advice that the next count would cut short waits until a count is missed', () => {
+  const [first] = scenesAtHome('squat', stand(7000)).slice(-1);
+  const voice = createVoice(first, 0, 10);
+  const slowDown = { kind: 'hint', title: 'Slow down', line: null, cause: null };
+  const heard = Array.from({ length: 60 }, (_, tick) => {
+    const now = tick * 100;
+    const reps = Math.floor(now / 800) - Number(now >= 4800);
+    return voice({ ...first, reps, status: reps >= 2 ? slowDown : first.status }, now)?.words;
+  });
+  expect(heard.filter(Boolean)).toEqual([...counts(1, 5), 'Slow down', '6']);
+});
+
+test('passing through a plank is not announced as a hold', () => {
+  const spoken = wordsFor('plank', [sag(8000), plank(600), sag(3000)]);
+  expect(new Set(spoken.slice(COUNTDOWN.length))).toEqual(new Set(['Lift your hips']));
+});
+
+test('sight that is lost twice in a row is announced twice', () => {
+  const gone = [absent(3500), stand(2000)];
+  const lostAndFound = ["Can't see you. Show your whole body", 'Counting again'];
+  expect(wordsFor('squat', [stand(6500), gone, gone])).toEqual([
+    ...COUNTDOWN,
+    ...lostAndFound,
+    ...lostAndFound,
+  ]);
+});
+
+test('tries that fail are not taken for the end of a set', () => {
+  const script = [stand(6500), squat(), squat({ reps: 4, depth: 0.18 })];
+  expect(wordsFor('squat', script)).not.toContain('1 minute earned');
 });
 
 test('minutes are spoken as a person would say them', () => {

@@ -1,6 +1,7 @@
 import { hold, pose, pushup, squat, stand } from '@/features/pose/scripted/moves';
 import { perform } from '@/features/pose/scripted/perform';
 import { onHands } from '@/features/pose/scripted/postures';
+import { createPaceWatch } from '@/features/session/lib/paceWatch';
 
 import { coachFrames, FILMING, scenesAtHome, spokenIn } from '../support/coaching';
 import { fidget } from '../support/otherMoves';
@@ -38,12 +39,38 @@ test.each([
   expect(slowDownsIn(play(exercise, script, fps)).length).toBe(0);
 });
 
-test('nor is a skeleton that jumps up and down from frame to frame', () => {
-  const frames = perform(stand(15_000), FILMING.squat).map((frame, index) => ({
-    ...frame,
-    keypoints: frame.keypoints.map((point) =>
-      point.name.endsWith('shoulder') ? { ...point, y: point.y + (index % 2) * 15 } : point
-    ),
-  }));
-  expect(slowDownsIn(coachFrames('squat', frames))).toEqual([]);
+describe('reps of four frames', () => {
+  const frames = perform(pushup({ reps: 3, ms: 1000 }), { ...FILMING.pushup, fps: 4 });
+  function isTooFast(repsAt, nowAt) {
+    const watch = createPaceWatch('pushup');
+    frames.forEach((frame) => watch.see(frame, repsAt(frame.ts), nowAt(frame.ts)));
+    return watch.isTooFast(nowAt(3000));
+  }
+  const onTime = (ts) => ts;
+  const allPaid = (ts) => Math.floor(ts / 1000);
+
+  test('are too fast only when they go unpaid', () => {
+    expect(isTooFast(() => 0, onTime)).toBe(true);
+    expect(isTooFast(allPaid, onTime)).toBe(false);
+  });
+
+  test('are not judged across a pause in counting', () => {
+    expect(isTooFast(allPaid, (ts) => (ts > 1600 ? ts + 10_000 : ts))).toBe(false);
+  });
 });
+
+test.each([
+  ['hip', 15],
+  ['shoulder', 4],
+])(
+  'a squatter whose %s jumps about at %s frames a second is not told to slow down',
+  (joint, fps) => {
+    const frames = perform(stand(15_000), { ...FILMING.squat, fps }).map((frame, index) => ({
+      ...frame,
+      keypoints: frame.keypoints.map((point) =>
+        point.name.endsWith(joint) ? { ...point, y: point.y + (index % 2) * 15 } : point
+      ),
+    }));
+    expect(slowDownsIn(coachFrames('squat', frames)).length).toBe(0);
+  }
+);

@@ -40,7 +40,7 @@ export function createCoach(
   const machine = createSession(exercise, firstState);
   const watch = createCameraWatch(startedAt);
   const followHold = isHeld(exercise) ? createHoldWatch() : null;
-  const pace = isHeld(exercise) ? null : createPaceWatch();
+  const pace = isHeld(exercise) ? null : createPaceWatch(exercise);
   let guide = createGuide(exercise);
   let camera = watch.read(startedAt);
 

@@ -1,6 +1,8 @@
 import { alongBone, type Body, readBody, sidesWith } from '@/features/counting/body/body';
 import { distance } from '@/features/counting/body/geometry';
+import { EXERCISE_RULES } from '@/features/counting/exercises';
 import type { PoseFrame } from '@/features/pose/types';
+import type { Exercise } from '@/shared/exercises';
 import { mean, mostOfKnown } from '@/shared/math';
 
 import { MAX_FRAME_GAP_MS } from './sight';
@@ -36,11 +38,14 @@ function longestBone(body: Body): number {
   return mostOfKnown([
     ...alongBone(body, 'shoulder', 'hip', distance),
     ...alongBone(body, 'shoulder', 'elbow', distance),
+    ...alongBone(body, 'hip', 'knee', distance),
   ]);
 }
 
-/** Watches the shoulders rise and fall, and counts the frames that each rep gets. */
-export function createPaceWatch(): PaceWatch {
+/** Watches the body rise and fall, and counts the frames that each rep gets. */
+export function createPaceWatch(exercise: Exercise): PaceWatch {
+  // A joint that the exercise does not need may be out of the picture, where it jumps about.
+  const joint = EXERCISE_RULES[exercise].joints.includes('shoulder') ? 'shoulder' : 'hip';
   let frame = 0;
   let rising = true;
   let extreme: Extreme | null = null;
@@ -66,7 +71,7 @@ export function createPaceWatch(): PaceWatch {
     see(pose, reps, now) {
       frame++;
       const body = readBody(pose);
-      const y = mean(sidesWith(body, ['shoulder']).map(({ shoulder }) => shoulder.y));
+      const y = mean(sidesWith(body, [joint]).map((limbs) => limbs[joint].y));
       if (Number.isNaN(y)) return;
       const here = { y, at: now, frame };
       extreme ??= here;
