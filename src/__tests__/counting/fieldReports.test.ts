@@ -68,10 +68,13 @@ describe.each([1, 2])('with noise of seed %p', (seed) => {
     expect(pushups(pushup({ reps: 30, top: 141 })).reps).toBeLessThanOrEqual(5);
   });
 
-  test('rocking on a chair with the hands on the knees is no pushup', () => {
-    const filming = { seed, confidence: { ankle: 0 } };
-    expect(playAtHome('pushup', rockSeated({ reps: 15 }), filming).reps).toBe(0);
-  });
+  test.each([35, 42])(
+    'rocking on a chair from %p degrees, hands on knees, is no pushup',
+    (upright) => {
+      const filming = { seed, confidence: { ankle: 0 } };
+      expect(playAtHome('pushup', rockSeated({ reps: 15, upright }), filming).reps).toBe(0);
+    }
+  );
 
   test('20 single fast pushups count, each after a rest', () => {
     const singles = Array.from({ length: 20 }, (_, at) => [

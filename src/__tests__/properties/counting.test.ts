@@ -1,12 +1,15 @@
 import * as fc from 'fast-check';
 
+import { readBody, sidesWith } from '@/features/counting/body/body';
+import { EXERCISE_RULES } from '@/features/counting/exercises';
 import { KEYPOINT_NAMES } from '@/features/pose/lib/keypointNames';
-import { hold, plank, pushup, squat, stand } from '@/features/pose/scripted/moves';
+import { hold, plank, pushup, seenAs, squat, stand } from '@/features/pose/scripted/moves';
 import { perform } from '@/features/pose/scripted/perform';
+import { point } from '@/features/pose/scripted/vectors';
 import { createSession } from '@/features/session/lib/machine';
 import { EXERCISES } from '@/shared/exercises';
 
-import { mapKeypoints, playFrames } from '../support/counting';
+import { asModel, film, mapKeypoints, ON_THE_FLOOR, playFrames } from '../support/counting';
 
 const OTHER_SIDE = { left: 'right', right: 'left' };
 
@@ -108,5 +111,40 @@ test('no damage to the frames throws, lowers a count, or puts a NaN on the scree
       });
     }),
     { numRuns: 80 }
+  );
+});
+
+test('whatever was seen before, a user who settles and exercises is counted in full', () => {
+  const glimpses = fc.array(
+    fc.record({
+      hidden: fc.subarray(['ankle', 'shoulder', 'wrist', 'left_knee', 'right_elbow']),
+      z: between(-1.4, 1.5),
+      yaw: fc.integer({ min: 0, max: 180 }),
+    }),
+    { minLength: 1, maxLength: 3 }
+  );
+  fc.assert(
+    fc.property(fc.constantFrom('squat', 'pushup'), glimpses, (exercise, seen) => {
+      const rep = { squat, pushup }[exercise];
+      const [start] = rep();
+      const at = (z, yaw, ms) => ({
+        ms,
+        at: () => ({ ...start.at(0), place: point(0, 0, z), yaw }),
+      });
+      const before = seen.map(({ hidden, z, yaw }) =>
+        seenAs({ confidence: Object.fromEntries(hidden.map((name) => [name, 0])) }, at(z, yaw, 500))
+      );
+      const counter = EXERCISE_RULES[exercise].createCounter();
+      const repsAfter = (script, startTs) => {
+        asModel(film(exercise, script, { ...ON_THE_FLOOR, startTs }))
+          .map(readBody)
+          .filter((body) => sidesWith(body, EXERCISE_RULES[exercise].joints).length > 0)
+          .forEach(counter.update);
+        return counter.read().reps;
+      };
+      const settled = repsAfter([before, at(0, 90, 3000)], 0);
+      expect(repsAfter([rep({ reps: 2 }), hold(300)], 3000 + 500 * seen.length) - settled).toBe(2);
+    }),
+    { numRuns: 60 }
   );
 });

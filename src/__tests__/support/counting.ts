@@ -56,6 +56,15 @@ export function withJointsFrom(frames, other, names, only) {
   }));
 }
 
+/** Changes the keypoints whose names match, between two times. */
+export function misread(frames, names, change, [from, to] = [0, Infinity]) {
+  return mapKeypoints(frames, (point, frame) =>
+    names.test(point.name) && frame.ts >= from && frame.ts < to
+      ? { ...point, ...change(point, frame) }
+      : point
+  );
+}
+
 /** Turns each picture clockwise about its centre, as a rolled phone does. */
 export function rolled(frames, degrees) {
   const [cos, sin] = [Math.cos, Math.sin].map((ratio) => ratio((degrees * Math.PI) / 180));

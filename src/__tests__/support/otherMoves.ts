@@ -22,7 +22,7 @@ export function bow({ lean = 80, ...tempo } = {}) {
   return repeat(bowing, { from: 0, bottom: lean, top: 0 }, tempo);
 }
 
-function flight(height) {
+export function flight(height) {
   return {
     ms: 2000 * Math.sqrt((2 * height) / 9.81),
     at: (share, { place }) => ({
@@ -152,7 +152,7 @@ export const KNEELING = {
 };
 
 /** On a chair with the hands on the knees, the trunk rocking between two leans. */
-export function rockSeated(tempo = {}) {
+export function rockSeated({ upright = 35, ...tempo } = {}) {
   const seated = (lean) => ({
     hips: point(-0.2, 0.5),
     lean,
@@ -160,7 +160,7 @@ export function rockSeated(tempo = {}) {
     wrists: both(point(0.23, 0.42)),
     flare: 0,
   });
-  return repeat(seated, { from: 35, bottom: 62, top: 35 }, tempo);
+  return repeat(seated, { from: upright, bottom: 62, top: upright }, tempo);
 }
 
 /** Face up on hands and feet, lowering the shoulders and raising them. */

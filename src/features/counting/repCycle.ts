@@ -56,8 +56,10 @@ export function createRepCycle<Measured extends Sample>(rules: RepRules<Measured
     if (rep.after.ts - rep.before.ts < MIN_REP_MS) {
       endTry(ended, { name: 'tooBrief', hint: null });
     } else if (levelOf(rep.bottom) < 1) {
-      // Going lower would not help a movement that is something else.
-      endTry(ended, { name: 'tooShallow', hint: refusal ? null : hints.tooShallow });
+      // Going lower would not help a movement that is something else. But the checks are unsure of
+      // small movements, so a second in a row is taken for a try.
+      const tried = !refusal || lastTry?.refusedBy === 'tooShallow';
+      endTry(ended, { name: 'tooShallow', hint: tried ? hints.tooShallow : null });
     } else {
       endTry(ended, refusal);
       refused = check && refusal === check ? { rep, check } : null;
@@ -121,7 +123,8 @@ export function createRepCycle<Measured extends Sample>(rules: RepRules<Measured
       top = dip = refused = hint = null;
     },
     read: () => ({
-      activity: !top ? 'outOfPosition' : dip?.stroke.isRealTry() ? 'working' : 'ready',
+      activity:
+        !top || dip?.wrongPosture ? 'outOfPosition' : dip?.stroke.isRealTry() ? 'working' : 'ready',
       reps,
       heldSeconds: 0,
       progress: progress(),

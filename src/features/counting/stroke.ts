@@ -26,8 +26,9 @@ export function createStroke(): Stroke {
   let now = { level: 0, ts: NaN };
   let lowest = 0;
   /** Since the lowest. */
-  let highest = now;
-  const hasRisen = () => lowest - highest.level > REAL_TURN;
+  let highest = 0;
+  let lastMove = now;
+  const hasRisen = () => lowest - highest > REAL_TURN;
   let deep = false;
 
   return {
@@ -38,12 +39,13 @@ export function createStroke(): Stroke {
         ts,
       };
       const risen = hasRisen();
-      if (now.level < highest.level || (now.level > lowest && !risen)) highest = now;
+      if (now.level < highest || (now.level > lowest && !risen)) highest = now.level;
+      if (Math.abs(now.level - lastMove.level) > REAL_TRY) lastMove = now;
       if (!risen) lowest = Math.max(lowest, now.level);
     },
     isRealTry: () => deep || lowest >= REAL_TRY,
-    hasSunkAgain: () => hasRisen() && now.level - highest.level > REAL_TURN,
-    stalledForMs: () => (hasRisen() ? now.ts - highest.ts : 0),
+    hasSunkAgain: () => hasRisen() && now.level - highest > REAL_TURN,
+    stalledForMs: () => (hasRisen() ? now.ts - lastMove.ts : 0),
   };
 }
 

@@ -3,7 +3,7 @@ import { MIN_CONFIDENCE } from '@/features/pose/limits';
 import { type AngleError, NO_ANGLE_ERROR } from '@/features/pose/modelError';
 import type { Keypoint, LimbJoint, PoseFrame, Side, Size } from '@/features/pose/types';
 
-import { distance } from './geometry';
+import { distance, elevation } from './geometry';
 
 /** The joints seen on one side of a body. */
 export type Limbs = Partial<Record<LimbJoint, Keypoint>>;
@@ -49,6 +49,9 @@ export function shoulderWidth({ left, right }: Body): number {
 }
 
 export type Measure = (from: Keypoint, to: Keypoint) => number;
+
+/** How steeply a bone stands: in 3D, where one that points at the camera shows it, if there is any. */
+export const steepness: Measure = (from, to) => elevation(from.world ?? from, to.world ?? to);
 
 /** A measure of one bone, for each side on which it is seen. */
 export function alongBone(body: Body, from: LimbJoint, to: LimbJoint, measure: Measure): number[] {

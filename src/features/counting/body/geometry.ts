@@ -36,5 +36,5 @@ export function spanOfAngle(degrees: number): number {
 }
 
 export function angleForSpan(share: number): number {
-  return 2 * Math.asin(share) * DEGREES_PER_RADIAN;
+  return 2 * Math.asin(Math.min(1, share)) * DEGREES_PER_RADIAN;
 }

@@ -2,7 +2,7 @@ import type { LimbJoint } from '@/features/pose/types';
 import { mean } from '@/shared/math';
 
 import { type Body, shoulderWidth, sidesWith } from './body';
-import { centre, distance, elevation, type Position } from './geometry';
+import { angleAt, centre, distance, elevation, type Position } from './geometry';
 
 /** The least that the shoulders are from each joint on a straight body, in shoulder widths. */
 const SHORTEST_REACH = { hip: 1.1, knee: 2, ankle: 2.8 };
@@ -15,6 +15,12 @@ export function middlesOf(body: Body, joints: LimbJoint[]): Position[] {
     );
     return { ...centre(points), z: mean(points.map(({ z }) => z ?? 0)) };
   });
+}
+
+/** Between the trunk and the thighs, in degrees: 180 is a straight line. */
+export function hipAngleOf(body: Body): number {
+  const [shoulder, hip, knee] = middlesOf(body, ['shoulder', 'hip', 'knee']);
+  return angleAt(shoulder, hip, knee);
 }
 
 /**

@@ -12,9 +12,11 @@ const MAX_SLOPE = 40;
 const MAX_CORRECTABLE_BEND = 55;
 /** Upper arms that hold a plank measure over 62, and those of someone lying flat under 50. */
 const MIN_UPPER_ARM = 56;
+/** The model reads real planks as piked, and lying propped as sagging by 9 or more. */
 const MIN_SAG_OF_LYING = 5;
 const MIN_SLOPE_ON_HANDS = 4;
 
+/** A forearm plank that sags by the full 20 degrees sinks to 0.7. */
 const MAX_SINK = 0.75;
 
 export const CHECKS: Check<PlankSample>[] = [

@@ -1,7 +1,7 @@
 import { ease, mean, mostOfKnown } from '@/shared/math';
 
 import { armsOf } from '../body/arms';
-import { alongBone, type Body, sidesWith } from '../body/body';
+import { alongBone, type Body, sidesWith, steepness } from '../body/body';
 import { centre, distance, elevation } from '../body/geometry';
 import { middlesOf } from '../body/posture';
 
@@ -47,11 +47,7 @@ export function createPlankMeasure(): (body: Body) => PlankSample {
     const { ts } = body;
     sag = ease(sag, sagOf(body), Math.abs(ts - lastTs), SMOOTHING_LAG_MS);
     lastTs = ts;
-    const slope = mean(
-      alongBone(body, 'elbow', 'shoulder', (from, to) =>
-        elevation(from.world ?? from, to.world ?? to)
-      )
-    );
+    const slope = mean(alongBone(body, 'elbow', 'shoulder', steepness));
     armSlopes = [...armSlopes.filter((it) => ts - it.ts <= REMEMBER_ARMS_MS), { slope, ts }];
     const onHands = mean(armsOf(body).map((arm) => arm.solidAngle || arm.flatAngle)) > STRAIGHT_ARM;
     return {

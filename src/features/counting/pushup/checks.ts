@@ -1,8 +1,9 @@
-import type { Body } from '../body/body';
-import { angleAt, elevation } from '../body/geometry';
-import { isFaceDown, middlesOf, slopeFrom } from '../body/posture';
-import type { Check, RepCheck } from '../types';
+import { mean } from '@/shared/math';
+
 import type { Arm } from '../body/arms';
+import { alongBone, type Body, steepness } from '../body/body';
+import { hipAngleOf, isFaceDown, slopeFrom } from '../body/posture';
+import type { Check, RepCheck } from '../types';
 import type { PushupSample } from './measure';
 
 const GET_DOWN = 'Get down on straight arms';
@@ -12,13 +13,11 @@ const GET_DOWN = 'Get down on straight arms';
 const MAX_SLOPE = 55;
 const SEATED_HIP_ANGLE = 100;
 const SEATED_THIGH_SLOPE = 30;
-const MIN_ARM_SLOPE = 20;
+const MAX_HIP_FOLD = 40;
 
-// Shares of the arm's reach at the top.
+/** How far the shoulders must close on the floor, as a share of the arm's reach. */
 const MIN_PRESS = 0.08;
-const DEEP_PRESS = 0.25;
-const MAX_HAND_LIFT = 0.25;
-
+/** How much of that the shoulders must make, and not the hands. */
 const MIN_SHOULDER_SHARE = 0.55;
 
 const heightOf = ({ wrist, shoulder }: Arm): number => wrist.y - shoulder.y;
@@ -40,21 +39,19 @@ export const POSTURE_CHECKS: Check<Body>[] = [
     // Rocking on a seat with the hands on the knees. On all fours, the thighs are upright.
     name: 'seated',
     hint: GET_DOWN,
-    rejects(body) {
-      const [shoulder, hip, knee] = middlesOf(body, ['shoulder', 'hip', 'knee']);
-      return (
-        angleAt(shoulder, hip, knee) < SEATED_HIP_ANGLE && elevation(knee, hip) < SEATED_THIGH_SLOPE
-      );
-    },
+    rejects: (body) =>
+      hipAngleOf(body) < SEATED_HIP_ANGLE &&
+      mean(alongBone(body, 'knee', 'hip', steepness)) < SEATED_THIGH_SLOPE,
   },
 ];
 
 export const REP_CHECKS: RepCheck<PushupSample>[] = [
   {
-    name: 'notOnArms',
+    // Getting down or up bends the arms too, but with the legs drawn in.
+    name: 'gettingDownOrUp',
     hint: null,
-    rejects: ({ before, after }) =>
-      [before, after].some(({ arm }) => elevation(arm.wrist, arm.shoulder) < MIN_ARM_SLOPE),
+    rejects: ({ before, bottom, after }) =>
+      Math.max(before.hipAngle, after.hipAngle) - bottom.hipAngle > MAX_HIP_FOLD,
   },
   {
     // A misplaced elbow or a hand that slides: the shoulders never came nearer the floor.
@@ -73,15 +70,5 @@ export const REP_CHECKS: RepCheck<PushupSample>[] = [
         height(before.arm) + height(after.arm) - 2 * height(bottom.arm);
       return travel(({ shoulder }) => -shoulder.y) < MIN_SHOULDER_SHARE * travel(heightOf);
     },
-  },
-  {
-    // Getting down or up bends the arms too, but never deeply, and the hands rise or fall with it.
-    name: 'gettingDownOrUp',
-    hint: null,
-    rejects: ({ before, bottom, after }) =>
-      heightOf(after.arm) - heightOf(bottom.arm) < DEEP_PRESS * after.arm.reach &&
-      [before, after].some(
-        ({ arm }) => Math.abs(arm.wrist.y - bottom.arm.wrist.y) > MAX_HAND_LIFT * after.arm.reach
-      ),
   },
 ];

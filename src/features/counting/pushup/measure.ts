@@ -3,6 +3,7 @@ import { ease, mean, meanOfKnown, mostOfKnown } from '@/shared/math';
 
 import type { Body } from '../body/body';
 import { angleForSpan, spanOfAngle } from '../body/geometry';
+import { hipAngleOf } from '../body/posture';
 import type { Sample } from '../types';
 import { type Arm, armsOf } from '../body/arms';
 
@@ -10,15 +11,17 @@ import { type Arm, armsOf } from '../body/arms';
 export interface PushupSample extends Sample {
   /** The arm that is seen best. */
   arm: Arm;
+  hipAngle: number;
 }
 
 /** An arm under this share of its straight reach is bent, however straight it is drawn. */
 const SHORT_REACH = 0.86;
 /** Unless it is this straight both in the picture and in 3D: then the user has moved away. */
 const PLAINLY_STRAIGHT = 144;
-const LONGER_REACH_LAG_MS = 100;
-/** Slow, so that the start of a rep does not shorten it. */
-const SHORTER_REACH_LAG_MS = 700;
+/** An elbow this many degrees straighter in the picture than in 3D bends along the line of sight. */
+const HIDDEN_BEND = 40;
+/** Slow enough that the start of a rep does not shorten the straight reach. */
+const REACH_LAG_MS = 500;
 
 /**
  * An elbow that flares toward the camera looks straight at the bottom of a rep, but the shoulder
@@ -29,11 +32,11 @@ export function createElbowMeasure(straightAngle: number): (body: Body) => Pushu
   const straightReach: Record<Side, number> = { left: NaN, right: NaN };
   let lastTs = 0;
 
-  function learnReach(arms: Arm[], angle: number, elapsedMs: number): void {
+  function learnReach(arms: Arm[], angle: number, mayShorten: boolean, elapsedMs: number): void {
     for (const { side, reach } of arms) {
       const straight = reach / spanOfAngle(angle);
-      const lagMs = straight > straightReach[side] ? LONGER_REACH_LAG_MS : SHORTER_REACH_LAG_MS;
-      straightReach[side] = ease(straightReach[side], straight, elapsedMs, lagMs);
+      if (straight < straightReach[side] && !mayShorten) continue;
+      straightReach[side] = ease(straightReach[side], straight, elapsedMs, REACH_LAG_MS);
     }
   }
 
@@ -48,10 +51,11 @@ export function createElbowMeasure(straightAngle: number): (body: Body) => Pushu
     const reach = mean(arms.map((arm) => arm.reach / (straightReach[arm.side] || eitherReach)));
 
     const plainlyStraight = Math.min(flat, solid) > PLAINLY_STRAIGHT;
-    const bent = reach < SHORT_REACH && !plainlyStraight;
+    const bent = (reach < SHORT_REACH || flat - solid > HIDDEN_BEND) && !plainlyStraight;
     const depth = bent ? Math.min(angleForSpan(reach), drawn) : drawn + body.error.lockout;
-    if (depth > straightAngle) learnReach(arms, drawn, body.ts - lastTs);
+    if (depth > straightAngle)
+      learnReach(arms, drawn, !(solid < PLAINLY_STRAIGHT), body.ts - lastTs);
     lastTs = body.ts;
-    return { ts: body.ts, depth, arm: arms[0] };
+    return { ts: body.ts, depth, arm: arms[0], hipAngle: hipAngleOf(body) };
   };
 }

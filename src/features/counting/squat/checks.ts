@@ -2,26 +2,32 @@ import { mostOfKnown } from '@/shared/math';
 
 import { alongBone, type Body } from '../body/body';
 import { elevation } from '../body/geometry';
-import { slopeFrom } from '../body/posture';
+import { hipAngleOf, slopeFrom } from '../body/posture';
 import type { Check, RepCheck } from '../types';
 import type { SquatSample } from './measure';
+import { scaleFrom } from './stance';
 
-const STAND_UP = 'Stay on your feet';
+const STAY_UP = 'Stay on your feet';
 
 // Degrees above level.
-const MIN_SQUATTING_TRUNK = 12;
-const MAX_OUTSTRETCHED_BODY = 42;
-const MIN_SQUATTING_SHIN = 20;
-const MAX_BOWING_TRUNK = 18;
+const MIN_BODY_SLOPE = 45;
+const MIN_SHIN_SLOPE = 20;
+const LEVEL_TRUNK = 12;
+const BOWING_TRUNK = 18;
+
+/** In degrees between the trunk and the thighs. */
+const OPEN_HIP = 110;
+
+/** Of the drop that was measured, the share that the hips must travel in the picture. */
+const MIN_HIP_SHARE = 0.35;
+/** Walking up from 2.5 m to within 1.5 m makes the body look this many times larger. */
+const MAX_APPROACH = 1.45;
+const MIN_SCALE_ON_THE_SPOT = 0.92;
 
 // In thigh lengths.
-/** No stride and no bow drops the hips this far. */
+/** No bow and no step drops the hips this far. */
 const UNMISTAKABLE_DEPTH = 0.7;
 const LEAVING_FLOOR = 0.08;
-const MAX_SHUFFLE = 0.5;
-
-const MIN_HIP_SHARE = 0.35;
-const MAX_APPROACH = 1.45;
 
 const LANDING_BEGINS_MS = 400;
 const LANDING_LASTS_MS = 1200;
@@ -30,50 +36,53 @@ const TAKE_OFF_MS = 500;
 export const POSTURE_CHECKS: Check<Body>[] = [
   {
     name: 'onHands',
-    hint: STAND_UP,
-    rejects: (body) => slopeFrom(body, 'hip') < MIN_SQUATTING_TRUNK,
+    hint: STAY_UP,
+    rejects: (body) => slopeFrom(body, 'hip') < LEVEL_TRUNK,
   },
   {
+    // Pushups and planks. A deep squat leans as far, but is folded at the hips.
     name: 'stretchedOut',
-    hint: STAND_UP,
-    rejects: (body) =>
-      Math.max(slopeFrom(body, 'hip'), slopeFrom(body, 'ankle')) < MAX_OUTSTRETCHED_BODY,
+    hint: STAY_UP,
+    rejects: (body) => slopeFrom(body, 'knee') < MIN_BODY_SLOPE && hipAngleOf(body) > OPEN_HIP,
   },
   {
     name: 'kneeling',
-    hint: STAND_UP,
-    rejects: (body) =>
-      mostOfKnown(alongBone(body, 'ankle', 'knee', elevation)) < MIN_SQUATTING_SHIN,
+    hint: STAY_UP,
+    rejects: (body) => mostOfKnown(alongBone(body, 'ankle', 'knee', elevation)) < MIN_SHIN_SLOPE,
   },
 ];
 
 export const REP_CHECKS: RepCheck<SquatSample>[] = [
   {
-    // Under a skirt or a long coat, the model draws knees that bend and straighten on their own.
+    // Under a skirt or a long coat, the model draws legs that fold and straighten on their own.
+    // Judging down and up together cancels a drifting phone.
     name: 'hipsStayed',
     hint: null,
-    rejects: ({ before, bottom, after }) =>
-      (2 * bottom.hipY - before.hipY - after.hipY) / before.thigh <
-      MIN_HIP_SHARE * (2 * bottom.depth - before.depth - after.depth),
+    rejects({ before, bottom, after }) {
+      const travel = (2 * bottom.hipY - before.hipY - after.hipY) / before.thigh;
+      return travel < MIN_HIP_SHARE * (2 * bottom.depth - before.depth - after.depth);
+    },
   },
   {
+    // Someone who has just walked up to the phone is crouching to reach it.
     name: 'atThePhone',
     hint: null,
     rejects: ({ before }) => before.approach > MAX_APPROACH,
   },
   {
+    // A step lowers the hips too. Where the knees' bend is known, that has already ruled it out.
     name: 'walked',
-    hint: 'Keep your feet in place',
-    rejects({ before, bottom, after }) {
-      const moved = Math.abs(after.feetX - before.feetX) > MAX_SHUFFLE * before.thigh;
-      return moved && bottom.depth < UNMISTAKABLE_DEPTH;
-    },
+    hint: null,
+    rejects: ({ before, bottom, after }) =>
+      Number.isNaN(bottom.kneeAngle) &&
+      bottom.depth < UNMISTAKABLE_DEPTH &&
+      Math.min(scaleFrom(before, after), scaleFrom(after, before)) < MIN_SCALE_ON_THE_SPOT,
   },
   {
+    // Picking something up.
     name: 'bowed',
     hint: 'Keep your chest up',
-    rejects: ({ bottom }) =>
-      bottom.trunkSlope < MAX_BOWING_TRUNK && bottom.depth < UNMISTAKABLE_DEPTH,
+    rejects: ({ bottom }) => bottom.trunkSlope < BOWING_TRUNK && bottom.depth < UNMISTAKABLE_DEPTH,
   },
   {
     // The dip that softens a landing belongs to the jump before it, unless it launches another.

@@ -10,9 +10,9 @@ import { couldBeStanding, relearnStanding } from './standing';
 /** `depth` is the hips' drop below standing, in thigh lengths. */
 export interface SquatSample extends Sample, Stance {
   trunkSlope: number;
-  /** How far the feet are above where they stood, in thigh lengths. */
+  /** How far the hips are above standing, in thigh lengths. */
   lift: number;
-  /** When they were last clearly off the floor. */
+  /** When the user was last clearly off the floor. */
   airborneAt: number;
   /** How many times larger the body looks than it did a few seconds ago. */
   approach: number;
@@ -22,6 +22,7 @@ export interface SquatSample extends Sample, Stance {
 const MAX_DROP_OVER_KNEES = 1.07;
 /** From behind, the hips come toward the camera, which hides up to two thirds of their drop. */
 const MAX_KNEES_OVER_PICTURE = 3;
+/** In thigh lengths. Less is a rise onto the toes, or jitter. */
 const AIRBORNE_LIFT = 0.25;
 const APPROACH_LAG_MS = 3000;
 
@@ -66,7 +67,7 @@ export function createDropMeasure(backUp: number): (body: Body) => SquatSample {
     const depth = agreed > most ? most : agreed;
 
     const atTop = depth <= backUp;
-    const lift = legs - hips;
+    const lift = -hips;
     if (atTop && lift > AIRBORNE_LIFT) airborneAt = ts;
     if (upright) standing = relearnStanding(standing, stance, atTop, elapsedMs);
     formerThigh = ease(formerThigh, standing.thigh, elapsedMs, APPROACH_LAG_MS);

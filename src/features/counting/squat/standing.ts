@@ -1,32 +1,22 @@
-import { ease, mean } from '@/shared/math';
+import { ease, mean, mostOfKnown } from '@/shared/math';
 
-import { alongBone, type Body } from '../body/body';
-import { elevation } from '../body/geometry';
-import { slopeFrom } from '../body/posture';
+import { alongBone, type Body, steepness } from '../body/body';
 import { foldFrom, type Stance } from './stance';
 
 // Degrees.
-const MIN_STANDING_THIGH = 62;
-const MIN_STANDING_THIGH_3D = 50;
-const MIN_STANDING_TRUNK = 50;
+/** Standing thighs measure down to 58, leaning on a wall. */
+const MIN_STANDING_THIGH = 50;
+/** A knee is straight at this angle, or within jitter of what it measured when standing. */
 const LOCKED_KNEE = 160;
 const KNEE_JITTER = 4;
 
 /** Long enough that one bad frame teaches little. */
 const LEGS_LAG_MS = 200;
+/** Long enough that the top of a jump does not become standing. */
 const PLACE_LAG_MS = 300;
 
-/** False only when something speaks against it, so that an unseen joint does not. */
 export function couldBeStanding(body: Body): boolean {
-  return !(
-    mean(alongBone(body, 'knee', 'hip', elevation)) < MIN_STANDING_THIGH ||
-    mean(
-      alongBone(body, 'knee', 'hip', (a, b) =>
-        a.world && b.world ? elevation(a.world, b.world) : NaN
-      )
-    ) < MIN_STANDING_THIGH_3D ||
-    slopeFrom(body, 'hip') < MIN_STANDING_TRUNK
-  );
+  return mean(alongBone(body, 'knee', 'hip', steepness)) >= MIN_STANDING_THIGH;
 }
 
 function easeStance(from: Stance, to: Stance, elapsedMs: number): Stance {
@@ -50,13 +40,16 @@ export function relearnStanding(
   // The legs are longer than was thought: they were not quite straight, or have come nearer.
   const taller = foldFrom(standing, now) < 0;
   // The legs look shorter on straight knees: the user has turned, or one frame taught too much.
-  const straight = now.kneeAngle >= Math.min(LOCKED_KNEE, standing.kneeAngle - KNEE_JITTER);
+  const straight =
+    now.kneeAngle >= LOCKED_KNEE || now.kneeAngle >= standing.kneeAngle - KNEE_JITTER;
   const legs = taller || straight ? easeStance(standing, now, elapsedMs) : standing;
   // At the top, any drop that the legs do not account for is the feet or the phone having moved.
-  const hipY = atTop ? now.hipY - foldFrom(legs, now) * legs.thigh : legs.hipY;
+  const earned = Math.max(0, Math.min(now.hipY - legs.hipY, foldFrom(legs, now) * legs.thigh));
+  const hipY = atTop ? now.hipY - earned : legs.hipY;
   return {
     ...legs,
     hipY: ease(legs.hipY, hipY, elapsedMs, PLACE_LAG_MS),
-    kneeAngle: taller ? legs.kneeAngle : Math.max(legs.kneeAngle, standing.kneeAngle),
+    // Knees that soften by degrees must not drag their own standard down.
+    kneeAngle: taller ? legs.kneeAngle : mostOfKnown([legs.kneeAngle, standing.kneeAngle]),
   };
 }

@@ -1,0 +1,173 @@
+// One case for each check on a squat, and each reason to relearn standing, that fails without it.
+import {
+  getDown,
+  getUp,
+  hold,
+  moveInto,
+  pose,
+  pushup,
+  squat,
+  stand,
+} from '@/features/pose/scripted/moves';
+import { squatting, STANDING } from '@/features/pose/scripted/postures';
+import { point } from '@/features/pose/scripted/vectors';
+import { walkTo } from '@/features/pose/scripted/walking';
+
+import {
+  asModel,
+  film,
+  misread,
+  ON_THE_FLOOR,
+  play,
+  playFrames,
+  withJointsFrom,
+} from '../support/counting';
+import { drifting, flight, KNEELING, nudgePhone } from '../support/otherMoves';
+
+const filmed = (script, filming = {}) => film('squat', [stand(1000), script, hold(500)], filming);
+const squats = (script, filming = {}) => playFrames('squat', filmed(script, filming));
+const FACING = { ...ON_THE_FLOOR, yaw: 0 };
+
+describe('what is no squat', () => {
+  test('sitting back on the heels and kneeling up', () => {
+    const onHeels = { ...KNEELING, hips: point(-0.3, 0.33) };
+    const rock = [moveInto(onHeels, 800), moveInto(KNEELING, 800)];
+    expect(play('squat', [pose(KNEELING, 1000), rock, rock])).toMatchObject({
+      reps: 0,
+      hints: ['Stay on your feet'],
+    });
+  });
+
+  test('pushups with the feet out of the picture', () => {
+    const script = [getDown(pushup()), pushup({ reps: 2 }), getUp()];
+    expect(
+      squats(script, { orientation: 'landscape', distance: 3.5, confidence: { ankle: 0 } }).reps
+    ).toBe(0);
+  });
+
+  test('legs that the model folds under hips that stay put', () => {
+    const frames = filmed(squat({ reps: 3, depth: 0.6 }));
+    const hipY = ({ keypoints }) => keypoints.find(({ name }) => name === 'left_hip').y;
+    const still = misread(frames, /./, ({ y }, frame) => ({
+      y: y - hipY(frame) + hipY(frames[0]),
+    }));
+    expect(playFrames('squat', still)).toMatchObject({ reps: 0, refusals: ['hipsStayed'] });
+  });
+
+  test('knees that bend only in 3D: not even a try', () => {
+    const frames = withJointsFrom(filmed(stand(4000)), filmed(squat({ reps: 2 })), /./, 'world');
+    expect(playFrames('squat', frames)).toMatchObject({ reps: 0, lastTry: null });
+  });
+
+  test('a step back and forward, without a 3D pose', () => {
+    const steps = [0.6, 0].map((z) => walkTo({ z, turn: false, ms: 1000 }));
+    expect(squats(steps, { ...ON_THE_FLOOR, withWorld: false }).reps).toBe(0);
+  });
+
+  test('bobbing in a crouch, facing the phone, without ever standing', () => {
+    expect(play('squat', squat({ from: 0.55, riseTo: 0.55, depth: 1, reps: 3 }), FACING).reps).toBe(
+      0
+    );
+  });
+});
+
+describe('what is one all the same', () => {
+  test('a deep squat that ends a step away, with the feet out of the picture', () => {
+    const script = drifting({ z: 0.6 }, squat({ depth: 1.1 }));
+    expect(squats([script, stand(500)], { confidence: { ankle: 0 } }).reps).toBe(1);
+  });
+
+  test('a deep squat with the trunk nearly level', () => {
+    const deep = { ...squatting(1), lean: 74 };
+    expect(squats([moveInto(deep, 800), moveInto(STANDING, 800)]).reps).toBe(1);
+  });
+
+  test('squats close to the phone, once the user has settled there', () => {
+    const script = [walkTo({ z: -1.5 }), stand(3000), squat({ reps: 2 })];
+    expect(squats(script, { distance: 3.4 }).reps).toBe(2);
+  });
+
+  test('half squats whose knees the model bends too little', () => {
+    const [frames, underBent] = [0.4, 0.13].map((depth) =>
+      filmed(squat({ reps: 3, depth }), { yaw: 0 })
+    );
+    const seen = withJointsFrom(frames, underBent, /./, 'world');
+    expect([playFrames('squat', asModel(seen)).reps, playFrames('squat', seen).reps]).toEqual([
+      3, 0,
+    ]);
+  });
+
+  test('one frame of straight knees at the bottom does not split a rep in two', () => {
+    const frames = filmed(squat({ pauseMs: 1000 }));
+    const [upright] = frames;
+    const straight = ({ name }) => ({
+      world: upright.keypoints.find((it) => it.name === name).world,
+    });
+    expect(playFrames('squat', misread(frames, /./, straight, [2400, 2450]))).toMatchObject({
+      reps: 1,
+      refusals: [],
+    });
+  });
+});
+
+test.each([
+  [0.2, 0],
+  [0.32, 3],
+])('with the feet out of the picture, drops of %p count %p', (depth, reps) => {
+  expect(squats(squat({ reps: 3, depth }), { confidence: { ankle: 0 } }).reps).toBe(reps);
+});
+
+describe('a jump', () => {
+  const dip = (depth, ms) => [moveInto(squatting(depth), ms / 2), moveInto(STANDING, ms / 2)];
+  const jump = [dip(0.8, 1000), flight(0.3)];
+
+  test.each([
+    ['and a soft landing count once', [jump, dip(0.6, 800), hold(300)], 1],
+    ['from each landing counts each time', [jump, jump, jump, dip(0.6, 800)], 3],
+    [
+      'after a landing and a breath counts once more',
+      [jump, dip(0.6, 800), hold(1000), flight(0.3)],
+      1,
+    ],
+    ['that lands into a slow squat counts twice', [jump, dip(0.9, 2400)], 2],
+    ['and a quick squat a second later count twice', [jump, hold(1000), dip(0.6, 800)], 2],
+  ])('%s', (_, script, reps) => {
+    expect(squats(script).reps).toBe(reps);
+  });
+});
+
+describe('standing is relearned', () => {
+  test('when the user stands taller than at first', () => {
+    const script = [
+      pose(squatting(0.2), 500),
+      stand(1500),
+      squat({ reps: 3, depth: 0.3 }),
+      hold(300),
+    ];
+    expect(play('squat', script, { withWorld: false }).reps).toBe(3);
+  });
+
+  test('when the phone tips, even with the feet out of the picture', () => {
+    const script = [nudgePhone({ pitch: -5 }), hold(1000), squat({ reps: 3, depth: 0.5 })];
+    expect(squats(script, { confidence: { ankle: 0 } }).reps).toBe(3);
+  });
+
+  /** From 1 s on the model draws the hips lower, as when the user turns. It softens the knees too. */
+  function drawnShorter(kneeBefore, kneeAfter) {
+    const frames = filmed([stand(2000), squat({ reps: 3 })]);
+    const lower = misread(frames, /hip|shoulder/, ({ y }) => ({ y: y + 11 }), [1000, Infinity]);
+    const soft = misread(lower, /knee/, ({ world }, { ts }) => {
+      const angle = ts < 1000 ? kneeBefore : kneeAfter;
+      return { world: { ...world, z: world.z + 0.425 / Math.tan((angle * Math.PI) / 360) } };
+    });
+    return playFrames('squat', asModel(soft)).reps;
+  }
+
+  test('when the legs look shorter on locked knees', () => {
+    expect(drawnShorter(179, 162)).toBe(3);
+  });
+
+  test('when they look shorter on knees that are as straight as they ever measure', () => {
+    expect(drawnShorter(153, 151)).toBe(3);
+  });
+});
