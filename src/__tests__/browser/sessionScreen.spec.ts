@@ -79,5 +79,7 @@ test('a refused camera is explained above the fold, and Try again answers', asyn
   await expect(page.getByRole('alert')).toContainText('Camera access is off');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeInViewport({ ratio: 1 });
   await press(page, 'Try again');
-  await expect(page.getByText('The browser is still blocking the camera.')).toBeVisible();
+  await expect(page.getByText('The browser is still blocking the camera.')).toBeInViewport({
+    ratio: 1,
+  });
 });
