@@ -4,7 +4,7 @@ import { onHands } from '@/features/pose/scripted/postures';
 import { point } from '@/features/pose/scripted/vectors';
 
 import { asModel, film, misread, play, playFrames, rolled } from '../support/counting';
-import { allFours, lieFlat, reverseTabletop } from '../support/otherMoves';
+import { lieFlat, reverseTabletop } from '../support/otherMoves';
 
 const planks = (script, filming = {}) => play('plank', script, filming);
 const held = (frames) => playFrames('plank', frames).heldSeconds;
@@ -44,8 +44,10 @@ describe('what is no plank', () => {
     ]);
   });
 
-  test('all fours, which gets no advice on the hips', () => {
-    expect(planks(allFours(3000)).hints).toEqual(['Get down into a plank']);
+  test('hips high in the air, which is too far off for advice on them', () => {
+    expect(planks(plank(3000, { kind: 'high', hipAngle: 115 })).hints).toEqual([
+      'Get down into a plank',
+    ]);
   });
 
   test('one knee drawn up, as in mountain climbers', () => {

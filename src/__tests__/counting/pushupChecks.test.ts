@@ -22,12 +22,16 @@ describe('an elbow that flares toward the camera', () => {
   const flared = (options) => pushup({ reps: 3, flare: 90, ...options });
 
   test.each([2000, 20_000])('does not hide a rep of %p ms', (ms) => {
-    expect(pushups(flared({ ms }))).toMatchObject({ reps: 3, hints: [] });
+    expect(pushups(flared({ ms, bottom: 102 }))).toMatchObject({ reps: 3, hints: [] });
   });
 
   test('does not hide one when the 3D pose barely bends it either', () => {
     const frames = withJointsFrom(filmed(flared()), filmed(flared({ bottom: 125 })), /./, 'world');
     expect(playFrames('pushup', frames).reps).toBe(3);
+  });
+
+  test('does not hide one from a source with no 3D pose', () => {
+    expect(pushups(flared(), { withWorld: false }).reps).toBe(3);
   });
 
   test('does not make a shallow one count', () => {

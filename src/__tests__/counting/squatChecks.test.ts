@@ -9,7 +9,7 @@ import {
   squat,
   stand,
 } from '@/features/pose/scripted/moves';
-import { squatting, STANDING } from '@/features/pose/scripted/postures';
+import { onFeet, squatting, STANDING } from '@/features/pose/scripted/postures';
 import { point } from '@/features/pose/scripted/vectors';
 import { walkTo } from '@/features/pose/scripted/walking';
 
@@ -45,6 +45,15 @@ describe('what is no squat', () => {
     ).toBe(0);
   });
 
+  test('a dip that ends bent over, as on the way to the floor', () => {
+    const script = [
+      moveInto(squatting(0.4), 600),
+      moveInto({ ...STANDING, lean: 66 }, 300),
+      hold(500),
+    ];
+    expect(squats(script)).toMatchObject({ reps: 0, refusals: ['bowed'] });
+  });
+
   test('legs that the model folds under hips that stay put', () => {
     const frames = filmed(squat({ reps: 3, depth: 0.6 }));
     const hipY = ({ keypoints }) => keypoints.find(({ name }) => name === 'left_hip').y;
@@ -55,7 +64,12 @@ describe('what is no squat', () => {
   });
 
   test('knees that bend only in 3D: not even a try', () => {
-    const frames = withJointsFrom(filmed(stand(4000)), filmed(squat({ reps: 2 })), /./, 'world');
+    const frames = withJointsFrom(
+      filmed(squat({ reps: 2, depth: 0.02 })),
+      filmed(squat({ reps: 2 })),
+      /./,
+      'world'
+    );
     expect(playFrames('squat', frames)).toMatchObject({ reps: 0, lastTry: null });
   });
 
@@ -77,9 +91,11 @@ describe('what is one all the same', () => {
     expect(squats([script, stand(500)], { confidence: { ankle: 0 } }).reps).toBe(1);
   });
 
-  test('a deep squat with the trunk nearly level', () => {
-    const deep = { ...squatting(1), lean: 74 };
-    expect(squats([moveInto(deep, 800), moveInto(STANDING, 800)]).reps).toBe(1);
+  test.each([
+    ['the trunk nearly level', { ...squatting(1), lean: 74 }],
+    ['the back to a wall', onFeet(point(-0.45, 0.4), -3)],
+  ])('a deep squat with %s', (_, deep) => {
+    expect(squats([moveInto(deep, 800), hold(800), moveInto(STANDING, 800)]).reps).toBe(1);
   });
 
   test('squats close to the phone, once the user has settled there', () => {
@@ -110,11 +126,19 @@ describe('what is one all the same', () => {
   });
 });
 
+test('with the feet out of the picture and no 3D pose, a phone that dips is no squat', () => {
+  const dips = [nudgePhone({ pitch: 6 }), hold(500), nudgePhone({ pitch: -6 })];
+  expect(squats(dips, { confidence: { ankle: 0 }, withWorld: false, noise: 0.5 }).reps).toBe(0);
+});
+
 test.each([
   [0.2, 0],
   [0.32, 3],
 ])('with the feet out of the picture, drops of %p count %p', (depth, reps) => {
-  expect(squats(squat({ reps: 3, depth }), { confidence: { ankle: 0 } }).reps).toBe(reps);
+  const counts = [true, false].map(
+    (withWorld) => squats(squat({ reps: 3, depth }), { confidence: { ankle: 0 }, withWorld }).reps
+  );
+  expect(counts).toEqual([reps, reps]);
 });
 
 describe('a jump', () => {
@@ -123,16 +147,25 @@ describe('a jump', () => {
 
   test.each([
     ['and a soft landing count once', [jump, dip(0.6, 800), hold(300)], 1],
+    [
+      'and a landing that ends on the toes count once',
+      [dip(0.8, 1000), flight(0.2), dip(0.6, 700), hold(200), flight(0.03)],
+      1,
+    ],
     ['from each landing counts each time', [jump, jump, jump, dip(0.6, 800)], 3],
     [
       'after a landing and a breath counts once more',
       [jump, dip(0.6, 800), hold(1000), flight(0.3)],
       1,
     ],
-    ['that lands into a slow squat counts twice', [jump, dip(0.9, 2400)], 2],
+    [
+      'that lands into a held squat counts twice',
+      [jump, moveInto(squatting(0.9), 400), hold(1200), stand(600)],
+      2,
+    ],
     ['and a quick squat a second later count twice', [jump, hold(1000), dip(0.6, 800)], 2],
   ])('%s', (_, script, reps) => {
-    expect(squats(script).reps).toBe(reps);
+    expect(squats(script, { noise: 0.5 }).reps).toBe(reps);
   });
 });
 

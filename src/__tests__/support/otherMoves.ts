@@ -153,11 +153,13 @@ export const KNEELING = {
 
 /** On a chair with the hands on the knees, the trunk rocking between two leans. */
 export function rockSeated({ upright = 35, ...tempo } = {}) {
+  const hips = point(-0.2, 0.5);
+  const hands = plus(shouldersOf({ hips, lean: upright }), direction(10), 0.557);
   const seated = (lean) => ({
-    hips: point(-0.2, 0.5),
+    hips,
     lean,
     ankles: both(point(0.23, ANKLE_HEIGHT)),
-    wrists: both(point(0.23, 0.42)),
+    wrists: both(hands),
     flare: 0,
   });
   return repeat(seated, { from: upright, bottom: 62, top: upright }, tempo);

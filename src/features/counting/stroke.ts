@@ -29,11 +29,9 @@ export function createStroke(): Stroke {
   let highest = 0;
   let lastMove = now;
   const hasRisen = () => lowest - highest > REAL_TURN;
-  let deep = false;
 
   return {
     follow(level, ts) {
-      deep ||= level >= 1;
       now = {
         level: ease(now.level, level, ts - now.ts || SMOOTHING_LAG_MS, SMOOTHING_LAG_MS),
         ts,
@@ -43,7 +41,7 @@ export function createStroke(): Stroke {
       if (Math.abs(now.level - lastMove.level) > REAL_TRY) lastMove = now;
       if (!risen) lowest = Math.max(lowest, now.level);
     },
-    isRealTry: () => deep || lowest >= REAL_TRY,
+    isRealTry: () => lowest >= REAL_TRY,
     hasSunkAgain: () => hasRisen() && now.level - highest > REAL_TURN,
     stalledForMs: () => (hasRisen() ? now.ts - lastMove.ts : 0),
   };

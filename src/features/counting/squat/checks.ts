@@ -14,6 +14,7 @@ const MIN_BODY_SLOPE = 45;
 const MIN_SHIN_SLOPE = 20;
 const LEVEL_TRUNK = 12;
 const BOWING_TRUNK = 18;
+const MIN_RISEN_TRUNK = 33;
 
 /** In degrees between the trunk and the thighs. */
 const OPEN_HIP = 110;
@@ -79,10 +80,12 @@ export const REP_CHECKS: RepCheck<SquatSample>[] = [
       Math.min(scaleFrom(before, after), scaleFrom(after, before)) < MIN_SCALE_ON_THE_SPOT,
   },
   {
-    // Picking something up.
+    // Picking something up, or bending down to the floor.
     name: 'bowed',
     hint: 'Keep your chest up',
-    rejects: ({ bottom }) => bottom.trunkSlope < BOWING_TRUNK && bottom.depth < UNMISTAKABLE_DEPTH,
+    rejects: ({ bottom, after }) =>
+      (bottom.trunkSlope < BOWING_TRUNK || after.trunkSlope < MIN_RISEN_TRUNK) &&
+      bottom.depth < UNMISTAKABLE_DEPTH,
   },
   {
     // The dip that softens a landing belongs to the jump before it, unless it launches another.

@@ -66,10 +66,9 @@ export function createDropMeasure(backUp: number): (body: Body) => SquatSample {
     const most = MAX_DROP_OVER_KNEES * dropOfKnees(tightestKnee - body.error.knee);
     const depth = agreed > most ? most : agreed;
 
-    const atTop = depth <= backUp;
     const lift = -hips;
-    if (atTop && lift > AIRBORNE_LIFT) airborneAt = ts;
-    if (upright) standing = relearnStanding(standing, stance, atTop, elapsedMs);
+    if (depth <= backUp && lift > AIRBORNE_LIFT) airborneAt = ts;
+    if (upright) standing = relearnStanding(standing, stance, elapsedMs);
     formerThigh = ease(formerThigh, standing.thigh, elapsedMs, APPROACH_LAG_MS);
     return { ...known, depth, lift, airborneAt, approach: standing.thigh / formerThigh };
   };
