@@ -18,11 +18,11 @@ import {
 const ALONE = { userAt: null, searching: false };
 const SEARCHING = { userAt: null, searching: true };
 
-/** Films `pictureAt(ms)` at 15 frames a second. Each frame lists the models that ran on it. */
+/** Films `pictureAt(ms)` at 30 frames a second. Each frame lists the models that ran on it. */
 async function film(ms, pictureAt, { attentionAt = () => ALONE, models = DOT_MODELS } = {}) {
   const tracker = createTracker(15);
   const frames = [];
-  for (let ts = 0; ts < ms; ts += 67) {
+  for (let beat = 0, ts = 0; ts < ms; ts = Math.round((++beat * 1000) / 30)) {
     if (!isFrameDue(tracker.pacer, ts)) continue;
     const calls = [];
     const shot = shotOf(pictureAt(ts), ts, async (model, input) => {
@@ -64,7 +64,7 @@ describe('one person', () => {
   });
 
   test('a body that comes back is found without the detector', async () => {
-    const frames = await film(250, (ts) => (ts === 134 ? nobody : body));
+    const frames = await film(200, (ts) => (ts === 100 ? nobody : body));
     expect(frames.map(({ keypoints }) => keypoints.length)).toEqual([13, 0, 13]);
     expect(frames[2].calls).toEqual(['landmarks']);
   });
@@ -99,7 +99,7 @@ describe('a body that is hard to see', () => {
     .map(([x, y]) => ({ x, y, visibility: 1, presence: 1, peak: 1, world: { x: 0, y: 0, z: 0 } }));
 
   /** The first 2 s, with a model whose `find` gives evidence and the next region for each region. */
-  async function evidenceSeen(find) {
+  async function evidenceSeen(find, closely = false) {
     const tracker = createTracker(15);
     const thumbnail = thumbnailOf(nobody);
     const seen = [];
@@ -110,8 +110,8 @@ describe('a body that is hard to see', () => {
         find: async ({ model, region }) =>
           model === 'detector' ? AROUND_BODY : { landmarks: joints, ...find(region) },
       };
-      await examine(tracker, shot, { ...ALONE, closely: true });
-      seen.push(tracker.followers[0].best.evidence);
+      await examine(tracker, shot, { ...ALONE, closely });
+      seen.push(tracker.followers[0].best?.evidence ?? seen.at(-1));
     }
     return seen;
   }
@@ -127,6 +127,14 @@ describe('a body that is hard to see', () => {
   test('a poor first reading gives way to a clear one from the sweep', async () => {
     const betterLevel = (region) => ({ evidence: region.angle < 0 ? 0.8 : 0.6, region });
     expect((await evidenceSeen(betterLevel)).slice(3)).toEqual(Array(17).fill(0.8));
+  });
+
+  test('a misreading that the same crop would repeat is escaped when the session looks closely', async () => {
+    const misreadAtOneSize = ({ side }) => ({
+      evidence: side === 400 ? 0.7 : 0.8,
+      region: AROUND_BODY,
+    });
+    expect((await evidenceSeen(misreadAtOneSize, true)).slice(1)).toEqual(Array(19).fill(0.8));
   });
 
   test('a known body is not doubted anew after its pose has been repeated', async () => {
@@ -180,7 +188,7 @@ describe('a picture that has not changed', () => {
       const frames = await film(6200, (ts) => (ts < 6000 ? still : moved)(ts));
       const resting = after(frames, 2000).filter(({ ts }) => ts < 6000);
       const times = modelTimes(resting);
-      expect(resting.filter(({ keypoints }) => keypoints.length === 13)).toHaveLength(60);
+      expect(resting.filter(({ keypoints }) => keypoints.length === 13)).toHaveLength(40);
       expect(times.length).toBeLessThanOrEqual(most);
       expect(Math.max(...times.slice(1).map((ts, at) => ts - times[at]))).toBeLessThanOrEqual(1000);
       expect(noses(after(frames, 6000)[0])).toEqual(near(DOTS[0][0] + 14));

@@ -20,7 +20,7 @@ import {
   type Need,
   noteSkeleton,
 } from './need';
-import { type Region, wholePicture } from './region';
+import { type Region, varied, wholePicture } from './region';
 import { toSkeleton } from './skeleton';
 import { sweepOf } from './sweep';
 import type { Thumbnail } from './thumbnail';
@@ -43,6 +43,7 @@ export interface Follower {
   /** How many regions of the sweep have been tried, and how many when the picture last changed. */
   swept: number;
   sweptAtChange: number;
+  closeLooks: number;
   /** What is left to try in this frame, and the best so far. */
   untried: Step[];
   best: Sighting | null;
@@ -51,7 +52,7 @@ export interface Follower {
 export interface Effort {
   /** Search in every frame. Otherwise a search takes a few a second, and rests when the picture does. */
   urgent: boolean;
-  /** Repeat no pose. */
+  /** Repeat no pose, and vary the view: the same crop would only be misread in the same way. */
   closely: boolean;
 }
 
@@ -68,6 +69,7 @@ export function createFollower(): Follower {
     place: null,
     swept: 0,
     sweptAtChange: 0,
+    closeLooks: 0,
     untried: [],
     best: null,
   };
@@ -117,6 +119,7 @@ export function planLooks(
   follower.best = null;
   follower.untried = [];
   if (place && need.skeleton.length > 0) {
+    if (closely) belief.region = varied(belief.region!, follower.closeLooks++);
     const proven = belief.provenAt >= need.lookedAt;
     // A picture that has not changed proves what it proved before.
     if (proven && !closely && mayRepeat(need, ts) && !hasChanged(changes, thumbnail, place, []))

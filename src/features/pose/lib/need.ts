@@ -12,7 +12,9 @@ import {
   WRISTS,
 } from './skeleton';
 
-export const EMPTY_ROOM_FPS = 4.1;
+const EMPTY_ROOM_FPS = 4.1;
+/** Most of these need no model, and they catch the first move after a rest. */
+const STILL_FPS = 10;
 const UNTIMED_FPS = 10;
 const MIN_MOVING_FPS = 6;
 /** Enough that one of them falls close to the top and one close to the bottom. */
@@ -97,13 +99,12 @@ export function isInDoubt(need: Need, ts: number): boolean {
   return missedWithin(need, ts, LOST_AFTER_MS);
 }
 
-/** A still body gets every frame, since most need no model, and its first move is then not missed. */
 export function wantedFps(need: Need, ts: number): number {
   'worklet';
   const { skeleton, movement, speed } = need;
   if (isInDoubt(need, ts)) return Infinity;
   if (skeleton.length === 0) return EMPTY_ROOM_FPS;
-  if (isStill(movement, ts)) return Infinity;
+  if (isStill(movement, ts)) return STILL_FPS;
   const forTempo =
     movement.strokeMs > 0 ? (FRAMES_PER_STROKE * 1000) / movement.strokeMs : UNTIMED_FPS;
   return Math.max(MIN_MOVING_FPS, forTempo, speed / LONGEST_STEP);

@@ -28,6 +28,18 @@ export function regionAround(hips: Point, crown: Point): Region {
   };
 }
 
+/** A little larger or smaller, and turned a little: differently for each `step` of four. */
+export function varied(region: Region, step: number): Region {
+  'worklet';
+  const [scale, turn] = [
+    [0.85, 0.2],
+    [1.15, -0.2],
+    [0.85, -0.2],
+    [1.15, 0.2],
+  ][step % 4];
+  return { ...region, side: region.side * scale, angle: region.angle + turn };
+}
+
 /** Where a point of a region, given from 0 to 1 across and down, lies in the picture. */
 export function regionToPicture(region: Region, across: number, down: number): Point {
   'worklet';

@@ -122,7 +122,7 @@ function isOnSameBody(one: Follower, other: Follower): boolean {
 
 export function endFrame(tracker: Tracker): PackedPose {
   'worklet';
-  const { ts, thumbnail } = tracker.frame!;
+  const { ts, thumbnail, attention } = tracker.frame!;
   tracker.followers = tracker.followers.filter(
     (follower, at, all) => !all.slice(0, at).some((earlier) => isOnSameBody(earlier, follower))
   );
@@ -130,7 +130,7 @@ export function endFrame(tracker: Tracker): PackedPose {
     .filter((follower, at) => at === 0 || hasBody(follower))
     .map(({ need }) => need);
   const fps = Math.max(...needs.map((need) => wantedFps(need, ts)));
-  scheduleNextFrame(tracker.pacer, ts, isUrgent(tracker, ts) ? Infinity : fps);
+  scheduleNextFrame(tracker.pacer, ts, isUrgent(tracker, ts) || attention.closely ? Infinity : fps);
   return packPose(
     ts,
     thumbnail,

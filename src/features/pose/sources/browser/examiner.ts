@@ -48,7 +48,7 @@ async function startWorker(): Promise<Examine> {
       landmarks: absolute(MODEL_ASSETS.landmarks.uri),
     },
   });
-  return async (frame) => (await ask({ type: 'examine', frame }, [frame.bitmap])).examined!;
+  return async (frame) => (await ask({ type: 'examine', frame }, [frame.image])).examined!;
 }
 
 /** The worker outlives a session, so that a restart does not load the models again. */

@@ -4,7 +4,7 @@ import type { ModelName } from '../../lib/look';
 import type { Attention } from '../../types';
 
 export interface CameraFrame {
-  bitmap: ImageBitmap;
+  image: VideoFrame;
   ts: number;
   attention: Attention;
   /** True forgets the people of an earlier run of frames. */

@@ -13,11 +13,16 @@ const context = canvas.getContext('2d', { willReadFrequently: true })!;
 let tracker = createTracker(MAX_FPS);
 let run: RunModel;
 
-function toPicture(bitmap: ImageBitmap): Picture {
-  const { width, height } = Object.assign(canvas, pictureSizeFor(bitmap));
+function toPicture(image: VideoFrame): Picture {
+  const { width, height } = pictureSizeFor({
+    width: image.displayWidth,
+    height: image.displayHeight,
+  });
+  // Setting a canvas's size makes it anew, even when the size is the same.
+  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
   context.imageSmoothingQuality = 'medium';
-  context.drawImage(bitmap, 0, 0, width, height);
-  bitmap.close();
+  context.drawImage(image, 0, 0, width, height);
+  image.close();
   return {
     pixels: new Int32Array(context.getImageData(0, 0, width, height).data.buffer),
     width,
@@ -33,9 +38,9 @@ async function answer(request: WorkerRequest): Promise<WorkerReply> {
     run = await compileModels(request.models);
     return {};
   }
-  const { bitmap, ts, attention, isFirst } = request.frame;
+  const { image, ts, attention, isFirst } = request.frame;
   if (isFirst) tracker = createTracker(MAX_FPS);
-  const pose = await examine(tracker, shotOf(toPicture(bitmap), ts, run), attention);
+  const pose = await examine(tracker, shotOf(toPicture(image), ts, run), attention);
   return { examined: { pose, pacer: tracker.pacer } };
 }
 

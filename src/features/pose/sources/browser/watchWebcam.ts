@@ -22,8 +22,9 @@ async function examineFrames(
     await nextVideoFrame(video);
     const ts = performance.now();
     if (stopped.aborted || !isFrameDue(pacer, ts)) continue;
-    const bitmap = await createImageBitmap(video);
-    const examined = await examine({ bitmap, ts, attention: attention(), isFirst });
+    // It only refers to the camera's own buffer, so the page's thread converts no pixels.
+    const image = new VideoFrame(video);
+    const examined = await examine({ image, ts, attention: attention(), isFirst });
     if (!stopped.aborted) onFrame({ ...unpackPose(examined.pose), previewFlipped: true });
     pacer = examined.pacer;
     isFirst = false;
