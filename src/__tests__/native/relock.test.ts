@@ -1,7 +1,9 @@
 import { readHistoryPage } from '@/features/balance/history';
 import { ledger } from '@/features/balance/ledger';
+import { blockingStatus } from '@/features/blocking/lib/status';
 import { savePick } from '@/features/blocking/selection';
 import { reconcileBlocking, resetBlocking } from '@/features/blocking/shield';
+import { selections, useSystemState } from '@/features/blocking/store';
 import { relockNow, startUnlock } from '@/features/blocking/unlock';
 import { useEntitlement } from '@/features/subscription/entitlement';
 import { eraseStoredValues } from '@/shared/storage/storedValue';
@@ -341,6 +343,24 @@ describe('changing the selection', () => {
   });
 });
 
+// Even for one render, "Blocking is off" would take down an open selector or a wait.
+test('a working shield is never reported as failed on its way up', async () => {
+  const statuses = [];
+  function noteStatus() {
+    const facts = { selection: selections.get().current, hasUnlock: ledger.get().unlock !== null };
+    const status = blockingStatus({ ...useSystemState.getState(), ...facts });
+    if (status !== statuses.at(-1)) statuses.push(status);
+  }
+  await savePick(pickOf([]));
+  const stops = [ledger, selections, useSystemState].map((store) => store.subscribe(noteStatus));
+  await savePick(pickOf([APP]));
+  await startUnlock(1);
+  phone.sleep(MINUTE + SECOND);
+  await foreground();
+  stops.forEach((stop) => stop());
+  expect(statuses).toEqual(['locked', 'unlocked', 'locked']);
+});
+
 describe('reset', () => {
   test('removes the shield, the monitors and the clock setting, for good', async () => {
     await startUnlock(1);
@@ -360,5 +380,6 @@ describe('reset', () => {
     await resetBlocking();
     await jest.advanceTimersByTimeAsync(SECOND);
     expect(phone.isShielded(APP)).toBe(true);
+    expect(fakeStorage.get('selection').current.voided).toBe(false);
   });
 });

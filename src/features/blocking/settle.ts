@@ -37,7 +37,9 @@ export function withShield<T>(task: () => Promise<T>): Promise<T> {
 /** Raises the shield and checks it, because the system reports no failure. */
 export function lock(): boolean {
   screenTime.raiseShield();
-  return screenTime.isShieldUp() || selections.get().current === null;
+  const isLocked = screenTime.isShieldUp() || selections.get().current === null;
+  useSystemState.setState({ didLockFail: !isLocked });
+  return isLocked;
 }
 
 /** The monitors stay for as long as the shield is not up: they may yet raise it. */

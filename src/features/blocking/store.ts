@@ -45,7 +45,13 @@ export const selections = createStoredValue<Selections>({
 interface SystemState {
   access: ScreenTimeAccess;
   isShieldUp: boolean;
+  /** The last try at raising the shield left it down. One yet to be raised has not failed. */
+  didLockFail: boolean;
 }
 
 /** What the system last told us. */
-export const useSystemState = create<SystemState>(() => ({ access: 'unknown', isShieldUp: false }));
+export const useSystemState = create<SystemState>(() => ({
+  access: 'unknown',
+  isShieldUp: false,
+  didLockFail: false,
+}));

@@ -14,6 +14,7 @@ interface Facts {
   selection: BlockSelection | null;
   hasUnlock: boolean;
   isShieldUp: boolean;
+  didLockFail: boolean;
 }
 
 /** The one thing to say about blocking, most important first. */
@@ -22,13 +23,14 @@ export function blockingStatus({
   selection,
   hasUnlock,
   isShieldUp,
+  didLockFail,
 }: Facts): BlockingStatus {
   if (access === 'unsupported') return 'unsupported';
   if (access === 'denied' || access === 'notAsked') return 'noAccess';
   if (hasUnlock && !isShieldUp) return 'unlocked';
   if (!selection) return 'nothingChosen';
   if (selection.voided) return 'selectionVoided';
-  return isShieldUp || access === 'unknown' ? 'locked' : 'shieldFailed';
+  return didLockFail && access !== 'unknown' ? 'shieldFailed' : 'locked';
 }
 
 const WHY_NOT_SPEND: Record<Exclude<BlockingStatus, 'locked'>, string> = {
