@@ -14,9 +14,9 @@ import type { StepProps } from './components/Panel';
 import { PaywallStep } from './components/PaywallStep';
 import { ScreenTimeStep } from './components/ScreenTimeStep';
 import { useSystemBack } from './hooks/useSystemBack';
-import { neighbour, type Step, stepNamed, stepsFor } from './lib/steps';
+import { neighbour, type OnboardingStep, stepNamed, stepsFor } from './lib/steps';
 
-const COMPONENTS: Record<Step, ComponentType<StepProps>> = {
+const COMPONENTS: Record<OnboardingStep, ComponentType<StepProps>> = {
   block: BlockPanel,
   earn: EarnPanel,
   privacy: PrivacyPanel,
@@ -35,7 +35,7 @@ export function OnboardingScreen() {
   const access = useScreenTimeAccess();
   const [step, setStep] = useState(() => stepNamed(preferences.get().onboardingStep));
 
-  function goTo(onboardingStep: Step) {
+  function goTo(onboardingStep: OnboardingStep) {
     setStep(onboardingStep);
     // Failing to save this costs no more than a few steps seen again.
     setPreferences({ onboardingStep }).catch(() => undefined);

@@ -3,15 +3,15 @@ import { useEffect, useState } from 'react';
 
 import { useHistoryRevision } from '../history';
 
-interface Reading<T> {
+interface Lookup<T> {
   /** Null until it has been read, and after a failure. */
   value: T | null;
   failure: Error | null;
 }
 
 /** What `read` finds in history, read again whenever history or `read` changes. */
-export function useFromHistory<T>(read: () => Promise<T>): Reading<T> & { retry: () => void } {
-  const [reading, setReading] = useState<Reading<T>>({ value: null, failure: null });
+export function useFromHistory<T>(read: () => Promise<T>): Lookup<T> & { retry: () => void } {
+  const [lookup, setLookup] = useState<Lookup<T>>({ value: null, failure: null });
   const [retries, setRetries] = useState(0);
   // A screen under another does not keep up, so that Finish does not pay for Home's chart.
   const isFocused = useIsFocused();
@@ -22,11 +22,11 @@ export function useFromHistory<T>(read: () => Promise<T>): Reading<T> & { retry:
   useEffect(() => {
     let isLatest = true;
     read().then(
-      (value) => isLatest && setReading({ value, failure: null }),
-      (failure: Error) => isLatest && setReading({ value: null, failure })
+      (value) => isLatest && setLookup({ value, failure: null }),
+      (failure: Error) => isLatest && setLookup({ value: null, failure })
     );
     return () => void (isLatest = false);
   }, [read, revision, retries]);
 
-  return { ...reading, retry: () => setRetries(retries + 1) };
+  return { ...lookup, retry: () => setRetries(retries + 1) };
 }

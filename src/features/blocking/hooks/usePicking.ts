@@ -17,14 +17,14 @@ const REFUSALS = {
   notATrim: 'Nothing was changed. Without a plan, you can only keep one of those already chosen.',
 };
 
-type Step =
+type PickingStep =
   | { name: 'idle' }
   // With no pick, the selector starts from the pending one, or else from what is saved.
   | { name: 'picking'; pick?: AppPick }
   | { name: 'refused'; pick?: AppPick; reason: string }
   | { name: 'waiting'; pick: AppPick };
 
-const IDLE: Step = { name: 'idle' };
+const IDLE: PickingStep = { name: 'idle' };
 
 export interface PickingOptions {
   /** Opens the system's selector with no tap. */
@@ -41,7 +41,9 @@ export function usePicking({ opensAtOnce, skipsWait, onOverLimit }: PickingOptio
   const pending = usePendingPick();
   const limit = useEntitlement(selectionLimit);
   const guarded = useGuardedTokens(current.tokens);
-  const [step, setStep] = useState<Step>(opensAtOnce && !pending ? { name: 'picking' } : IDLE);
+  const [step, setStep] = useState<PickingStep>(
+    opensAtOnce && !pending ? { name: 'picking' } : IDLE
+  );
   const { run, failure } = useAttempt();
   const isAtPaywall = useRef(false);
 
@@ -54,8 +56,8 @@ export function usePicking({ opensAtOnce, skipsWait, onOverLimit }: PickingOptio
   }
 
   function review(pick: AppPick, hasWaited = skipsWait) {
-    const standing = { current, limit, guarded: hasWaited ? null : guarded };
-    const verdict = judgePick(pick, standing, screenTime.subtract);
+    const before = { current, limit, guarded: hasWaited ? null : guarded };
+    const verdict = judgePick(pick, before, screenTime.subtract);
     setStep(IDLE);
     switch (verdict) {
       case 'allowed':

@@ -15,20 +15,19 @@ export function inBoth(tokens: Tokens, others: Tokens, subtract: Subtract): Toke
   return without(tokens, without(tokens, others, subtract), subtract);
 }
 
-interface Standing {
+interface BeforePick {
   current: AppPick;
   limit: number;
   /** The part of `current` that cannot be taken off without the wait. */
   guarded: Tokens;
 }
 
-export type PickVerdict =
-  'tooMany' | 'unchanged' | 'overLimit' | 'notATrim' | 'needsWait' | 'allowed';
+type PickVerdict = 'tooMany' | 'unchanged' | 'overLimit' | 'notATrim' | 'needsWait' | 'allowed';
 
 /** The first rule that a pick meets. The limit comes before the wait, so none is sat out in vain. */
 export function judgePick(
   pick: AppPick,
-  { current, limit, guarded }: Standing,
+  { current, limit, guarded }: BeforePick,
   subtract: Subtract
 ): PickVerdict {
   if (Math.max(pick.appCount, pick.categoryCount, pick.websiteCount) > MAX_OF_A_KIND) {

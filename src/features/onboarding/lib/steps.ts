@@ -2,14 +2,18 @@ import type { ScreenTimeAccess } from '@/features/blocking/types';
 
 const STEPS = ['block', 'earn', 'privacy', 'screenTime', 'camera', 'apps', 'paywall'] as const;
 
-export type Step = (typeof STEPS)[number];
+export type OnboardingStep = (typeof STEPS)[number];
 
-export function stepNamed(name?: string): Step {
+export function stepNamed(name?: string): OnboardingStep {
   return STEPS.find((step) => step === name) ?? STEPS[0];
 }
 
 /** The picker needs Screen Time access. So does the paywall: a plan only adds blocked apps. */
-export function stepsFor(at: Step, access: ScreenTimeAccess, canBuy: boolean): Step[] {
+export function stepsFor(
+  at: OnboardingStep,
+  access: ScreenTimeAccess,
+  canBuy: boolean
+): OnboardingStep[] {
   // A prompt that was dismissed leaves the system's status at "not asked".
   const isYetToAsk = access === 'notAsked' && STEPS.indexOf(at) <= STEPS.indexOf('screenTime');
   const canBlock = access === 'approved' || access === 'unknown' || isYetToAsk;
@@ -20,7 +24,11 @@ export function stepsFor(at: Step, access: ScreenTimeAccess, canBuy: boolean): S
 }
 
 /** The nearest of `steps` in that direction, even when `from` has dropped out of them. */
-export function neighbour(steps: Step[], from: Step, direction: 1 | -1): Step | undefined {
+export function neighbour(
+  steps: OnboardingStep[],
+  from: OnboardingStep,
+  direction: 1 | -1
+): OnboardingStep | undefined {
   const beyond = steps.filter(
     (step) => Math.sign(STEPS.indexOf(step) - STEPS.indexOf(from)) === direction
   );

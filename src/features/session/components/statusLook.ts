@@ -4,7 +4,7 @@ import type { Tone } from '@/theme/colors';
 import type { Cause } from '../lib/guide';
 import type { StatusKind } from '../lib/status';
 
-interface Look {
+interface StatusLook {
   symbol: IconName;
   border: Tone;
   fill: Tone;
@@ -14,7 +14,7 @@ interface Look {
 const IDLE = { border: 'muted', fill: 'muted', ink: 'background' } as const;
 const WAITING = { border: 'text', fill: 'text', ink: 'background' } as const;
 
-export const STATUS_LOOKS: Record<StatusKind, Look> = {
+export const STATUS_LOOKS: Record<StatusKind, StatusLook> = {
   starting: { ...IDLE, symbol: 'camera' },
   stopped: { ...IDLE, symbol: 'pause' },
   placing: { ...WAITING, symbol: 'account-search' },

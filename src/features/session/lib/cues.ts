@@ -1,4 +1,5 @@
 import { earnedTenths } from '@/features/balance/lib/earning';
+import { TENTHS_PER_MINUTE } from '@/features/balance/lib/spending';
 import { PLANK_SECONDS_PER_REP } from '@/shared/exercises';
 import { formatCount } from '@/shared/format';
 
@@ -18,7 +19,7 @@ export type HoldNews = 'started' | 'halfway' | 'broken' | 'ended';
 const MINUTES_EVERY_REPS = 10;
 
 export function minutesEarned(reps: number, rateTenths: number): string {
-  return `${formatCount(earnedTenths({ reps, rateTenths }) / 10, 'minute')} earned`;
+  return `${formatCount(earnedTenths({ reps, rateTenths }) / TENTHS_PER_MINUTE, 'minute')} earned`;
 }
 
 export function tellsMinutes({ reps, hold }: Scene): boolean {

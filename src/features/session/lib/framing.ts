@@ -12,7 +12,7 @@ export type Fix = 'left' | 'right' | 'tiltUp' | 'tiltDown' | 'sideways' | 'back'
  * joint outside the picture. 'fading' has lost one by a little while others are clear, as baggy
  * clothes do; 'faint' has lost one by a little with none clear, as dim light does.
  */
-export type Clarity = 'clear' | 'fair' | 'barely' | 'fading' | 'faint' | 'hidden';
+type Clarity = 'clear' | 'fair' | 'barely' | 'fading' | 'faint' | 'hidden';
 
 export interface Framing {
   /** The needed joints that are not seen, on the side of the body that shows best. */

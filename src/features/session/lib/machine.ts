@@ -9,7 +9,7 @@ import { findPhoneFault, stopsCounting } from './phoneStance';
 import { createSight, STEADY_AFTER_MS } from './sight';
 import { createUser } from './user';
 
-export const COUNTDOWN_MS = 5000;
+const COUNTDOWN_MS = 5000;
 export const GIVE_UP_AFTER_MS = 3 * 60 * 1000;
 const PLACED_AFTER_MS = 600;
 /** A joint that the model only guesses at does not stay over the limit for this long. */

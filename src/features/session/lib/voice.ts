@@ -14,7 +14,7 @@ import {
 import { isCounting, type Status } from './status';
 
 /** Give it every scene in turn. It answers with what to start saying, if anything. */
-export type Voice = (scene: Scene, now: number) => Cue | null;
+type Voice = (scene: Scene, now: number) => Cue | null;
 
 // About how long the system's voices take.
 const WORD_MS = 330;
