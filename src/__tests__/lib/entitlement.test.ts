@@ -104,6 +104,13 @@ describe('while the store cannot be read', () => {
     expect(status()).toBe('expired');
   });
 
+  test('it is trusted too when the answer before it was damaged', async () => {
+    fakeStorage.values.set('entitlement', 'damaged');
+    await subscribeAndGoOffline();
+    await relaunchAfter(DAY_MS);
+    expect(status()).toBe('active');
+  });
+
   test('setting the clock back gives no days back', async () => {
     await subscribeAndGoOffline();
     await relaunchAfter(6 * DAY_MS);

@@ -37,6 +37,13 @@ test('a batch holds the install id and each name, screen and time, and nothing e
   expect(queued()).toEqual([]);
 });
 
+test('a damaged queue starts afresh', async () => {
+  fakeStorage.values.set('stats', 'damaged');
+  await track('screen_view', 'home');
+  await flush();
+  expect(sent()).toEqual([['home']]);
+});
+
 test('the queue keeps the newest 500 events', async () => {
   for (let i = 0; i < 503; i++) await track('screen_view', `s${i}`);
   expect(queued()).toHaveLength(500);

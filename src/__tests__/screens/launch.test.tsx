@@ -180,9 +180,22 @@ describe('data that cannot be used', () => {
     expect(fakeStorage.get('ledger').balanceTenths).toBe(100);
   });
 
-  test('damaged statistics, entitlement and history lock nobody out', async () => {
+  test('damaged statistics and entitlement are replaced, and damaged history is kept', async () => {
+    for (const key of ['stats', 'entitlement', 'history']) fakeStorage.values.set(key, 'damaged');
+    fakeStoreKit.setStatus('active');
+    await launchApp();
+    expectShown('Balance: 10.0 min');
+    await tap('Settings');
+    expect(screen.queryByText(/No statistics are being sent/)).toBeNull();
+    expectText('Some history cannot be shown');
+    expect(fakeStorage.get('entitlement').entitlement.status).toBe('active');
+    expect(fakeStorage.values.get('history')).toBe('damaged');
+  });
+
+  test('statistics, entitlement and history from a newer version lock nobody out', async () => {
     const keys = ['stats', 'entitlement', 'history'];
-    keys.forEach((key) => fakeStorage.values.set(key, 'damaged'));
+    const newer = '{"version":2}';
+    keys.forEach((key) => fakeStorage.values.set(key, newer));
     fakeStoreKit.setStatus('active');
     await launchApp();
     expectShown('Balance: 10.0 min');
@@ -190,7 +203,7 @@ describe('data that cannot be used', () => {
     expectText('Monthly plan');
     expectText(/No statistics are being sent/);
     expectText('Some history cannot be shown');
-    expect(keys.map((key) => fakeStorage.values.get(key))).toEqual(Array(3).fill('damaged'));
+    expect(keys.map((key) => fakeStorage.values.get(key))).toEqual(Array(3).fill(newer));
   });
 });
 

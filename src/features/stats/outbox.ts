@@ -14,4 +14,5 @@ export const outbox = createStoredValue<Outbox>({
   key: 'stats',
   initial: { start: 0, events: [] },
   isValid: shape({ start: isCount, events: listOf(isEvent) }),
+  isDisposable: true,
 });

@@ -15,6 +15,7 @@ const savedTrust = createStoredValue<Trust>({
   key: 'entitlement',
   initial: { entitlement: NO_ENTITLEMENT, unverifiedMs: 0, countedAt: 0 },
   isValid: shape({ entitlement: isEntitlement, unverifiedMs: isNumber, countedAt: isNumber }),
+  isDisposable: true,
 });
 
 // Answers can arrive out of order: a status read before a purchase must not undo that purchase.

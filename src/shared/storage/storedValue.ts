@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { createQueue } from '../queue';
 import type { Guard } from './guards';
-import { eraseRecords, readRecord, replaceRecord } from './records';
+import { eraseRecords, readRecord, replaceRecord, type StorageError } from './records';
 
 interface StoredValue<T> {
   /** The last value read or written. What failed to save is never shown. */
@@ -18,21 +18,30 @@ interface Options<T> {
   key: string;
   initial: T;
   isValid: Guard<T>;
+  /** For what is none of the user's own: a damaged record is written over, and not reported. */
+  isDisposable?: boolean;
 }
 
 const inOrder = createQueue();
 const forgetters = new Map<string, () => void>();
 const keptThroughReset = new Set<string>();
 
-export function createStoredValue<T>({ key, initial, isValid }: Options<T>): StoredValue<T> {
+export function createStoredValue<T>(options: Options<T>): StoredValue<T> {
+  const { key, initial, isValid, isDisposable } = options;
   const useStore = create(() => ({ value: initial }));
   const get = (): T => useStore.getState().value;
   forgetters.set(key, () => useStore.setState({ value: initial }));
 
-  // Reading before every write means that a value that cannot be understood is never overwritten.
+  const read = (): Promise<T | undefined> =>
+    readRecord(key, isValid).catch((error: StorageError) => {
+      if (isDisposable && error.fault === 'corrupt') return undefined;
+      throw error;
+    });
+
+  // Reading before every write keeps a value that cannot be understood from being overwritten.
   const update: StoredValue<T>['update'] = (change) =>
     inOrder(async () => {
-      const saved = await readRecord(key, isValid);
+      const saved = await read();
       const stored = saved ?? get();
       const value = change(stored);
       if (value !== stored) await replaceRecord(key, saved, value);
