@@ -1,3 +1,5 @@
+export const DEGREES_PER_RADIAN = 180 / Math.PI;
+
 export function clamp(value: number, lowest: number, highest: number): number {
   return Math.min(highest, Math.max(lowest, value));
 }

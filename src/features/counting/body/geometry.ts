@@ -1,9 +1,7 @@
 import type { Keypoint, Point } from '@/features/pose/types';
-import { clamp, mean } from '@/shared/math';
+import { clamp, DEGREES_PER_RADIAN, mean } from '@/shared/math';
 
 export type Position = Point & { z?: number };
-
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 export function distance(a: Position, b: Position): number {
   return Math.hypot(a.x - b.x, a.y - b.y, (a.z ?? 0) - (b.z ?? 0));

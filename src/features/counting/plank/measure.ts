@@ -1,4 +1,4 @@
-import { ease, mean, mostOfKnown } from '@/shared/math';
+import { DEGREES_PER_RADIAN, ease, mean, mostOfKnown } from '@/shared/math';
 
 import { armsOf } from '../body/arms';
 import { alongBone, type Body, sidesWith, steepness } from '../body/body';
@@ -34,7 +34,7 @@ function hipSinkOf(body: Body, prop: 'wrist' | 'elbow'): number {
     centre(sidesWith(body, [joint]).map((limbs) => limbs[joint]))
   );
   const floor = mostOfKnown(sidesWith(body, [prop]).map((limbs) => limbs[prop].y));
-  const drawnTooHigh = distance(shoulder, hip) * Math.sin((body.error.pike * Math.PI) / 180);
+  const drawnTooHigh = distance(shoulder, hip) * Math.sin(body.error.pike / DEGREES_PER_RADIAN);
   return (hip.y + drawnTooHigh - shoulder.y) / (floor - shoulder.y);
 }
 

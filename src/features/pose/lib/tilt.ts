@@ -1,11 +1,10 @@
-import { clamp } from '@/shared/math';
+import { clamp, DEGREES_PER_RADIAN } from '@/shared/math';
 
 import type { Point3D, Tilt } from '../types';
 
 /** Takes gravity on the phone's own axes, with z through its screen. */
 export type TiltGauge = (gravity: Point3D, ts: number) => Tilt | undefined;
 
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 /** A propped phone that slips, or shakes with the floor, turns by less than this. */
 const HANDLED_DEGREES = 3;
 /** A hand is still on the phone for about this long after it last turned it. */
