@@ -13,6 +13,8 @@ export interface ChangeWatch {
 const LEAST_CHANGE = 4;
 const LEAST_CHANGE_PER_BRIGHTNESS = 16;
 const CHANGE_OVER_FLICKER = 1.5;
+/** A cell that flickers this much shows a screen, and tells nothing. */
+const MOST_FLICKER = 40;
 /** What is left of a cell's flicker after each look that does not show it again. */
 const FLICKER_KEPT = 0.9;
 /** A moving body changes the cells along its outline, whose number grows with the area's side. */
@@ -33,28 +35,29 @@ function countChanges({ seen, flicker }: ChangeWatch, thumbnail: Thumbnail, area
   const right = Math.min(columns, Math.ceil(area.right / CELL_SIDE));
   const bottom = Math.min(cells.length / columns, Math.ceil(area.bottom / CELL_SIDE));
   const least = LEAST_CHANGE + LEAST_CHANGE_PER_BRIGHTNESS * brightness;
-  const overFlicker = CHANGE_OVER_FLICKER;
   let [changed, all] = [0, 0];
   for (let row = Math.max(0, Math.floor(area.top / CELL_SIDE)); row < bottom; row++) {
     for (let at = row * columns + left; at < row * columns + right; at++, all++) {
-      if (Math.abs(cells[at] - seen[at]) > least + overFlicker * flicker[at]) changed++;
+      const beyondFlicker =
+        Math.abs(cells[at] - seen[at]) > least + CHANGE_OVER_FLICKER * flicker[at];
+      if (beyondFlicker && flicker[at] < MOST_FLICKER) changed++;
     }
   }
   return [changed, all];
 }
 
-/** Whether `area` has changed, outside the `ignored` boxes. */
-export function hasChanged(
+/** How much `area` has changed outside the `ignored` boxes. Under 1 is no more than chance. */
+export function changeIn(
   watch: ChangeWatch,
   thumbnail: Thumbnail,
   area: Box,
   ignored: Box[]
-): boolean {
+): number {
   'worklet';
-  if (watch.seen.length !== thumbnail.cells.length) return true;
+  if (watch.seen.length !== thumbnail.cells.length) return Infinity;
   const [changed, all] = countChanges(watch, thumbnail, area);
   const excused = ignored.reduce((sum, box) => sum + countChanges(watch, thumbnail, box)[0], 0);
-  return changed - excused >= FEWEST_CHANGED_CELLS + CHANGED_CELLS_PER_SIDE * Math.sqrt(all);
+  return (changed - excused) / (FEWEST_CHANGED_CELLS + CHANGED_CELLS_PER_SIDE * Math.sqrt(all));
 }
 
 /** The model has seen this picture. If it found nothing new, whatever had changed is flicker. */
@@ -65,9 +68,8 @@ export function noteSeen(watch: ChangeWatch, { cells }: Thumbnail, nothingNew: b
   if (seen.length !== cells.length) {
     watch.flicker = new Float32Array(cells.length);
   } else if (nothingNew) {
-    const kept = FLICKER_KEPT;
     for (let at = 0; at < cells.length; at++) {
-      flicker[at] = Math.max(Math.abs(cells[at] - seen[at]), kept * flicker[at]);
+      flicker[at] = Math.max(Math.abs(cells[at] - seen[at]), FLICKER_KEPT * flicker[at]);
     }
   }
 }

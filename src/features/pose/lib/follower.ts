@@ -9,7 +9,7 @@ import {
   worthOf,
 } from './belief';
 import { type Box, boxAround } from './box';
-import { type ChangeWatch, createChangeWatch, hasChanged, noteSeen } from './change';
+import { changeIn, type ChangeWatch, createChangeWatch, noteSeen } from './change';
 import type { Sighting } from './landmarks';
 import type { Finding, Look } from './look';
 import {
@@ -59,6 +59,10 @@ export interface Effort {
 /** In sizes of the body. It takes in the head, the hands and the feet. */
 const PLACE_MARGIN = 0.1;
 const SEARCH_EVERY_MS = 225;
+/** Any change gets one look. One as large as someone coming in gets the whole sweep. */
+const LARGE_CHANGE = 3;
+/** The detector may miss once, so it also has one in this many steps of a sweep. */
+const DETECT_EVERY = 3;
 
 export function createFollower(): Follower {
   'worklet';
@@ -75,6 +79,11 @@ export function createFollower(): Follower {
   };
 }
 
+export function hasBody({ need }: Follower): boolean {
+  'worklet';
+  return need.skeleton.length > 0;
+}
+
 /** Looks where the body is expected, then asks the detector, then tries one region of the sweep. */
 function stepsFor(
   follower: Follower,
@@ -83,19 +92,17 @@ function stepsFor(
   detect: boolean
 ): Step[] {
   'worklet';
-  const { belief, need, swept } = follower;
+  const { belief, swept } = follower;
   const { region, clearest } = belief;
   const sweep = sweepOf(thumbnail, hidden);
   // Greying out someone who overlaps a known body would hide part of that body.
-  const near = { model: 'landmarks', hidden: need.skeleton.length > 0 ? [] : hidden } as const;
+  const near = { model: 'landmarks', hidden: hasBody(follower) ? [] : hidden } as const;
   const steps: Step[] = region ? [{ look: { ...near, region }, unless: BELIEVED }] : [];
-  if (clearest && clearest.region !== region)
+  if (clearest && clearest.region !== region) {
     steps.push({ look: { ...near, region: clearest.region }, unless: CLEAR });
-  if (detect)
-    steps.push({
-      look: { model: 'detector', region: wholePicture(thumbnail), hidden },
-      unless: BELIEVED,
-    });
+  }
+  const whole: Look = { model: 'detector', region: wholePicture(thumbnail), hidden };
+  if (detect) steps.push({ look: whole, unless: BELIEVED });
   if (sweep.length > 0) {
     steps.push({
       look: { model: 'landmarks', region: sweep[swept % sweep.length], hidden },
@@ -104,6 +111,46 @@ function stepsFor(
     });
   }
   return steps;
+}
+
+function stepsToFollow(
+  follower: Follower,
+  thumbnail: Thumbnail,
+  ts: number,
+  hidden: Box[],
+  closely: boolean
+): Step[] {
+  'worklet';
+  const { belief, need, changes, place } = follower;
+  const proven = belief.provenAt >= need.lookedAt;
+  if (closely) {
+    belief.region = varied(belief.region!, follower.closeLooks++);
+  } else if (proven && mayRepeat(need, ts) && changeIn(changes, thumbnail, place!, []) < 1) {
+    // A picture that has not changed proves what it proved before.
+    belief.provenAt = ts;
+    return [];
+  }
+  return stepsFor(follower, thumbnail, hidden, true);
+}
+
+function stepsToSearch(
+  follower: Follower,
+  thumbnail: Thumbnail,
+  ts: number,
+  hidden: Box[],
+  urgent: boolean
+): Step[] {
+  'worklet';
+  const { need, changes, swept } = follower;
+  const waitedMs = ts - need.lookedAt;
+  if (!urgent && waitedMs < SEARCH_EVERY_MS) return [];
+  const everywhere = { left: 0, top: 0, right: thumbnail.width, bottom: thumbnail.height };
+  const change = changeIn(changes, thumbnail, everywhere, hidden);
+  if (change >= LARGE_CHANGE) follower.sweptAtChange = swept;
+  const sweeping = swept - follower.sweptAtChange < sweepOf(thumbnail, hidden).length;
+  const wanted = change >= 1 || waitedMs >= LONGEST_REPEAT_MS || isInDoubt(need, ts);
+  if (!wanted && !urgent && !sweeping) return [];
+  return stepsFor(follower, thumbnail, hidden, wanted || swept % DETECT_EVERY === 0);
 }
 
 /** Decides what to look at in this frame, which may be nothing. `hidden` are the other people. */
@@ -115,32 +162,10 @@ export function planLooks(
   { urgent, closely }: Effort
 ): void {
   'worklet';
-  const { belief, need, changes, place } = follower;
   follower.best = null;
-  follower.untried = [];
-  if (place && need.skeleton.length > 0) {
-    if (closely) belief.region = varied(belief.region!, follower.closeLooks++);
-    const proven = belief.provenAt >= need.lookedAt;
-    // A picture that has not changed proves what it proved before.
-    if (proven && !closely && mayRepeat(need, ts) && !hasChanged(changes, thumbnail, place, []))
-      belief.provenAt = ts;
-    else follower.untried = stepsFor(follower, thumbnail, hidden, true);
-    return;
-  }
-  const waitedMs = ts - need.lookedAt;
-  if (!urgent && waitedMs < SEARCH_EVERY_MS) return;
-  const everywhere = { left: 0, top: 0, right: thumbnail.width, bottom: thumbnail.height };
-  const changed = hasChanged(changes, thumbnail, everywhere, hidden);
-  if (changed) follower.sweptAtChange = follower.swept;
-  const sweeping = follower.swept - follower.sweptAtChange < sweepOf(thumbnail, hidden).length;
-  const overdue = waitedMs >= LONGEST_REPEAT_MS;
-  if (!urgent && !sweeping && !overdue) return;
-  follower.untried = stepsFor(
-    follower,
-    thumbnail,
-    hidden,
-    changed || isInDoubt(need, ts) || !sweeping
-  );
+  follower.untried = hasBody(follower)
+    ? stepsToFollow(follower, thumbnail, ts, hidden, closely)
+    : stepsToSearch(follower, thumbnail, ts, hidden, urgent);
 }
 
 /** Takes what the first of the untried steps found. */
@@ -167,7 +192,7 @@ export function concludeLooks(follower: Follower, thumbnail: Thumbnail, ts: numb
   const { belief, need } = follower;
   const skeleton = toSkeleton(updateBelief(belief, follower.best, ts), thumbnail);
   const found = skeleton.length > 0;
-  const hadBody = need.skeleton.length > 0;
+  const hadBody = hasBody(follower);
   noteSkeleton(need, ts, skeleton);
   noteSeen(follower.changes, thumbnail, found ? need.confirmed : !hadBody);
   if (found) follower.place = boxAround(skeleton, PLACE_MARGIN);

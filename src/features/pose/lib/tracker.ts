@@ -1,6 +1,13 @@
 import { LOST_AFTER_MS } from '../limits';
 import type { Attention, Point } from '../types';
-import { concludeLooks, createFollower, type Follower, planLooks, takeFinding } from './follower';
+import {
+  concludeLooks,
+  createFollower,
+  type Follower,
+  hasBody,
+  planLooks,
+  takeFinding,
+} from './follower';
 import type { Finding, Look } from './look';
 import { isInDoubt, wantedFps } from './need';
 import { createPacer, type Pacer, scheduleNextFrame } from './pacing';
@@ -36,11 +43,6 @@ export function createTracker(maxFps: number): Tracker {
     followers: [createFollower()],
     frame: null,
   };
-}
-
-function hasBody({ need }: Follower): boolean {
-  'worklet';
-  return need.skeleton.length > 0;
 }
 
 function distanceTo({ x, y }: Point, { place }: Follower): number {
