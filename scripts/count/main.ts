@@ -1,13 +1,13 @@
 import { basename, resolve } from 'node:path';
 
-import { type Options, readOptions, USAGE } from './options';
+import { type CountOptions, readOptions, USAGE } from './options';
 import { runJobs } from './pool';
 import { createTable, describeTries } from './table';
 
 const ERASE_LINE = '\r\x1b[K';
 const SECONDS_PER_LOGGED_PROGRESS = 30;
 
-async function countAll({ videos, json, explain, fps, cache }: Options): Promise<void> {
+async function countAll({ videos, json, explain, fps, cache }: CountOptions): Promise<void> {
   // npm runs scripts from the project's root, but the paths were typed where the user stands.
   const fromUser = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
   const table = createTable(videos.map((video) => basename(video)));

@@ -13,7 +13,7 @@ Counts squats, pushups and plank seconds in each video, as the app would.
   --fps N      examine at most N frames a second, ${FPS_RANGE.lowest} to ${FPS_RANGE.highest} (default ${MAX_FPS})
   --cache DIR  keep what the models found in DIR between runs`;
 
-export interface Options {
+export interface CountOptions {
   videos: string[];
   json: boolean;
   explain: boolean;
@@ -23,7 +23,7 @@ export interface Options {
 }
 
 /** Throws with the cause when the arguments are wrong. */
-export function readOptions(args: string[]): Options {
+export function readOptions(args: string[]): CountOptions {
   const { values, positionals: videos } = parseArgs({
     args,
     allowPositionals: true,

@@ -107,6 +107,25 @@ test('nobody is searched for in the middle of a set, and they are again in a res
   expect(searched.at(-1)).toBeGreaterThan(21_000);
 });
 
+test('someone who has sat down does not hold off the search', () => {
+  const seated = person([stand(1000), squat({ riseTo: 0.9, ms: 1000 }), hold(20_000)]);
+  expect(playRoom('squat', 14_000, [seated, person(set(3), { x: 400, from: 6000 })]).reps).toBe(3);
+});
+
+test('nor does someone whose tries never count', () => {
+  const { views } = playRoom('squat', 11_000, [
+    person([stand(1000), squat({ reps: 4, depth: 0.2, ms: 2500 })]),
+  ]);
+  expect(views.filter(({ ts, attention }) => ts > 4000 && !attention.searching)).toEqual([]);
+});
+
+test('someone whose arms are hidden does not keep a plank from starting', () => {
+  const armless = person(stand(3000), { confidence: { elbow: 0.2 } });
+  expect(playRoom('plank', 3000, [armless, person(stand(3000), { x: 400 })], 'placing').state).toBe(
+    'countdown'
+  );
+});
+
 test('a hold that goes wrong is watched closely, and a rest is not', () => {
   const script = [plank(4000), plank(1000, { hipAngle: 140 }), stand(6000)];
   const { views } = playRoom('plank', 11_000, [person(script, FLOOR_WORK)]);
@@ -129,6 +148,20 @@ describe('one moment is paid once', () => {
   test('with two people who both exercise, each at their own tempo', () => {
     const other = person(set(10, 1600), { x: 400, from: 900 });
     expect(playRoom('squat', 17_800, [person(set(8)), other]).reps).toBe(8);
+  });
+
+  test('though a source that is slow to obey keeps showing both people', () => {
+    const first = person([plank(8000), stand(8000)], FLOOR_WORK);
+    const second = person(plank(16_000), { x: 450, ...FLOOR_WORK });
+    const frames = Array.from({ length: 225 }, (_, index) => (index * 1000) / 15).map((ts) => ({
+      keypoints: first(ts),
+      others: [second(ts)],
+      ts,
+    }));
+    expect(playFrames('plank', frames)).toMatchObject({
+      reps: 0,
+      heldSeconds: 14,
+    });
   });
 
   test('with two planks, of which the second outlasts the first', () => {

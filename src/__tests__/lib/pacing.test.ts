@@ -27,6 +27,16 @@ test.each([
   expect(fps).toBeLessThanOrEqual(most);
 });
 
+test('a quick rep after slow ones is seen at its bottom, before its tempo is known', () => {
+  const frames = paced(filmed([squat({ reps: 2, ms: 3000 }), squat({ ms: 600 }), hold(500)]));
+  expect(Math.min(...frames.map(({ ts }) => Math.abs(ts - 6300)))).toBeLessThan(40);
+});
+
+test('a quick sway is not taken for quick reps', () => {
+  const frames = paced(filmed(squat({ reps: 20, ms: 600, depth: 0.08 }), { noise: 0 }));
+  expect(fpsBetween(frames, 2000, 12_000)).toBeLessThan(12);
+});
+
 test('the limit holds, however fast the reps', () => {
   expect(fpsBetween(paced(filmed(squat({ reps: 20, ms: 600 })), 8), 0, 12_000)).toBeCloseTo(8, 0);
 });

@@ -92,6 +92,27 @@ describe('one person', () => {
   );
 });
 
+test('someone whom the detector misses as they come in is found within a second', async () => {
+  let misses = 1;
+  let detected = false;
+  const detector = {
+    run(inputs) {
+      const [boxes, logits] = DOT_MODELS.detector.run(inputs);
+      const scores = new Float32Array(logits);
+      if (scores[0] > 0 && misses-- > 0) scores[0] = -10;
+      detected ||= scores[0] > 0;
+      return [boxes, logits];
+    },
+  };
+  const landmarks = {
+    run: (inputs) => DOT_MODELS.landmarks.run(detected ? inputs : [new ArrayBuffer(256 * 256 * 4)]),
+  };
+  const frames = await film(6000, (ts) => (ts < 5000 ? nobody : body), {
+    models: { detector, landmarks },
+  });
+  expect(frames.at(-1).keypoints).toHaveLength(13);
+});
+
 describe('a body that is hard to see', () => {
   const AROUND_BODY = { x: 240, y: 240, side: 400, angle: 0 };
   const joints = Object.values(DOTS)
@@ -235,6 +256,18 @@ describe('other people', () => {
       attentionAt: () => SEARCHING,
     });
     for (const frame of after(frames, 5300)) expect(noses(frame)).toEqual(near(first, second));
+  });
+
+  test('the user is not found a second time', async () => {
+    // These models repeat their first answer, whatever is greyed out.
+    const models = Object.fromEntries(
+      Object.entries(DOT_MODELS).map(([name, { run }]) => {
+        let first;
+        return [name, { run: (inputs) => (first ??= run(inputs)) }];
+      })
+    );
+    const [{ calls, others }] = await film(1, () => one, { attentionAt: () => SEARCHING, models });
+    expect([calls, others]).toEqual([['detector', 'landmarks', 'detector', 'landmarks'], []]);
   });
 
   test('the one whom the session chooses comes first, and is the only one kept', async () => {

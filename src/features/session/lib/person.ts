@@ -24,7 +24,7 @@ export interface Person {
   /** When they last made a rep or a second, paid or not, and when they last began to work. */
   scoredAt: number;
   startedAt: number;
-  /** What their counter stood at when it was last paid, or passed over. */
+  /** What their counter stood at when it was last paid. */
   settled: Earnings;
 }
 

@@ -87,10 +87,8 @@ export function createUser(exercise: Exercise): User {
   function pay(person: Person): void {
     const { reps, heldSeconds } = settle(person);
     earned = { reps: earned.reps + reps, heldSeconds: earned.heldSeconds + heldSeconds };
-    for (const other of others) {
-      settle(other);
-      other.counter.interrupt();
-    }
+    for (const other of others)
+      Object.assign(other, { counter: rules.createCounter(), settled: NO_EARNINGS });
   }
 
   function replaceUser(before: Person, next: Person): void {
