@@ -1,3 +1,4 @@
+import { withEntryToFile } from '@/features/balance/lib/filing';
 import { depositSession, recoverSession, saveProgress } from '@/features/balance/deposits';
 import { deleteHistoryEntry, readHistoryPage } from '@/features/balance/history';
 import { ledger } from '@/features/balance/ledger';
@@ -179,4 +180,12 @@ test.each([
   [1, 0, 0],
 ])('%i minutes relocked after %i ms refund %i', (spent, elapsedMs, refund) => {
   expect(refundMinutes(spent, spent * 60_000 - elapsedMs)).toBe(refund);
+});
+
+test('a ledger that was stored with many entries waiting is not cut down by the next', () => {
+  const unfiled = Array.from({ length: 90 }, (_, id) => ({ id }));
+  expect(withEntryToFile({ unfiled }, { id: 90 }).unfiled).toEqual([
+    ...unfiled.slice(1),
+    { id: 90 },
+  ]);
 });

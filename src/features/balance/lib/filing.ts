@@ -4,5 +4,7 @@ import type { HistoryEntry, Ledger } from '../types';
 export const MAX_UNFILED = 40;
 
 export function withEntryToFile(ledger: Ledger, entry: HistoryEntry): Ledger {
-  return { ...ledger, unfiled: [...ledger.unfiled, entry].slice(-MAX_UNFILED) };
+  // One that was stored longer than that is not cut down: it only stops growing.
+  const room = Math.max(MAX_UNFILED, ledger.unfiled.length);
+  return { ...ledger, unfiled: [...ledger.unfiled, entry].slice(-room) };
 }
