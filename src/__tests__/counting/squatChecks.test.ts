@@ -78,6 +78,20 @@ describe('what is no squat', () => {
     expect(squats(steps, { ...ON_THE_FLOOR, withWorld: false }).reps).toBe(0);
   });
 
+  test.each([0, 45, 90])(
+    "walking about, turned %p degrees, with the model's error allowed for",
+    (yaw) => {
+      const steps = [0.6, 0, 1.5, -0.5, 0].flatMap((z) =>
+        [false, true].map((turn) => [
+          walkTo({ z, turn, ms: 1500 }),
+          stand(300),
+          walkTo({ turn, ms: 1500 }),
+        ])
+      );
+      expect(playFrames('squat', asModel(filmed(steps, { ...ON_THE_FLOOR, yaw }))).reps).toBe(0);
+    }
+  );
+
   test('bobbing in a crouch, facing the phone, without ever standing', () => {
     expect(play('squat', squat({ from: 0.55, riseTo: 0.55, depth: 1, reps: 3 }), FACING).reps).toBe(
       0
@@ -111,6 +125,17 @@ describe('what is one all the same', () => {
     expect([playFrames('squat', asModel(seen)).reps, playFrames('squat', seen).reps]).toEqual([
       3, 0,
     ]);
+  });
+
+  test('legs that are drawn straight for a moment, under hips that are still down', () => {
+    const frames = filmed(squat({ pauseMs: 1000 }));
+    const joint = ({ keypoints }, name) => keypoints.find((it) => it.name === name);
+    const straight = ({ name }, frame) => {
+      const { y, world } = joint(frames[0], name);
+      return { y: y + joint(frame, 'left_hip').y - joint(frames[0], 'left_hip').y, world };
+    };
+    const seen = misread(frames, /knee|ankle|hip/, straight, [2300, 2350]);
+    expect(playFrames('squat', seen).reps).toBe(1);
   });
 
   test('one frame of straight knees at the bottom does not split a rep in two', () => {

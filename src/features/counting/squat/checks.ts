@@ -23,11 +23,11 @@ const OPEN_HIP = 110;
 const MIN_HIP_SHARE = 0.35;
 /** Walking up from 2.5 m to within 1.5 m makes the body look this many times larger. */
 const MAX_APPROACH = 1.45;
-const MIN_SCALE_ON_THE_SPOT = 0.92;
+const MIN_SCALE_ON_THE_SPOT = 0.9;
 
 // In thigh lengths.
-/** No bow and no step drops the hips this far. */
-const UNMISTAKABLE_DEPTH = 0.7;
+const DEEPEST_STEP = 0.42;
+const DEEPEST_BOW = 0.7;
 const LEAVING_FLOOR = 0.08;
 
 const LANDING_BEGINS_MS = 400;
@@ -71,12 +71,11 @@ export const REP_CHECKS: RepCheck<SquatSample>[] = [
     rejects: ({ before }) => before.approach > MAX_APPROACH,
   },
   {
-    // A step lowers the hips too. Where the knees' bend is known, that has already ruled it out.
+    // With the phone on the floor, a step back lowers the hips too, but leaves every bone another size.
     name: 'walked',
     hint: null,
     rejects: ({ before, bottom, after }) =>
-      Number.isNaN(bottom.kneeAngle) &&
-      bottom.depth < UNMISTAKABLE_DEPTH &&
+      bottom.depth < DEEPEST_STEP &&
       Math.min(scaleFrom(before, after), scaleFrom(after, before)) < MIN_SCALE_ON_THE_SPOT,
   },
   {
@@ -85,7 +84,7 @@ export const REP_CHECKS: RepCheck<SquatSample>[] = [
     hint: 'Keep your chest up',
     rejects: ({ bottom, after }) =>
       (bottom.trunkSlope < BOWING_TRUNK || after.trunkSlope < MIN_RISEN_TRUNK) &&
-      bottom.depth < UNMISTAKABLE_DEPTH,
+      bottom.depth < DEEPEST_BOW,
   },
   {
     // The dip that softens a landing belongs to the jump before it, unless it launches another.

@@ -22,6 +22,8 @@ export interface SquatSample extends Sample, Stance {
 const MAX_DROP_OVER_KNEES = 1.07;
 /** From behind, the hips come toward the camera, which hides up to two thirds of their drop. */
 const MAX_KNEES_OVER_PICTURE = 3;
+/** In a poor picture the model straightens legs mid-rep, while the hips are plainly still down. */
+const MAX_OVERRULED_DROP = 0.4;
 /** In thigh lengths. Less is a rise onto the toes, or jitter. */
 const AIRBORNE_LIFT = 0.25;
 const APPROACH_LAG_MS = 3000;
@@ -43,6 +45,7 @@ function agreedDrop(hips: number, legs: number, knees: number): number {
 
 export function createDropMeasure(backUp: number): (body: Body) => SquatSample {
   let standing: Stance | null = null;
+  let wasDown = false;
   let tightestKnee = Infinity;
   let airborneAt = -Infinity;
   let formerThigh = NaN;
@@ -60,14 +63,16 @@ export function createDropMeasure(backUp: number): (body: Body) => SquatSample {
 
     const hips = (stance.hipY - standing.hipY) / standing.thigh;
     const legs = foldFrom(standing, stance);
-    const agreed = agreedDrop(hips, legs, dropOfKnees(stance.kneeAngle));
+    const voted = agreedDrop(hips, legs, dropOfKnees(stance.kneeAngle));
+    const agreed = wasDown ? Math.max(voted, hips - MAX_OVERRULED_DROP) : voted;
     // Near a phone on the floor, hips that move back look lower than they are.
     tightestKnee = agreed <= backUp ? stance.kneeAngle : Math.min(tightestKnee, stance.kneeAngle);
     const most = MAX_DROP_OVER_KNEES * dropOfKnees(tightestKnee - body.error.knee);
     const depth = agreed > most ? most : agreed;
 
+    wasDown = depth > backUp;
     const lift = -hips;
-    if (depth <= backUp && lift > AIRBORNE_LIFT) airborneAt = ts;
+    if (!wasDown && lift > AIRBORNE_LIFT) airborneAt = ts;
     if (upright) standing = relearnStanding(standing, stance, elapsedMs);
     formerThigh = ease(formerThigh, standing.thigh, elapsedMs, APPROACH_LAG_MS);
     return { ...known, depth, lift, airborneAt, approach: standing.thigh / formerThigh };
