@@ -22,6 +22,12 @@ module.exports = {
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },
   transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_SHIPPED_UNCOMPILED.join('|')})`],
+  collectCoverageFrom: ['src/{features,shared}/**/*.{ts,tsx}'],
+  // V8's, so that the worklets under test are compiled just as they are for a phone.
+  coverageProvider: 'v8',
+  coverageReporters: ['text-summary'],
+  // Raise these as coverage grows, and never lower them.
+  coverageThreshold: { global: { lines: 89, branches: 96, functions: 93 } },
   // The first test of a file that renders the router compiles the whole app.
   testTimeout: 120_000,
 };
