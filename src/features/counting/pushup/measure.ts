@@ -1,11 +1,11 @@
 import type { Side } from '@/features/pose/types';
 import { ease, mean, meanOfKnown, mostOfKnown } from '@/shared/math';
 
+import { type Arm, armsOf } from '../body/arms';
 import type { Body } from '../body/body';
 import { angleForSpan, spanOfAngle } from '../body/geometry';
 import { hipAngleOf } from '../body/posture';
 import type { Sample } from '../types';
-import { type Arm, armsOf } from '../body/arms';
 
 /** `depth` is the elbow's angle, in degrees. */
 export interface PushupSample extends Sample {

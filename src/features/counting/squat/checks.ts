@@ -71,7 +71,7 @@ export const REP_CHECKS: RepCheck<SquatSample>[] = [
     rejects: ({ before }) => before.approach > MAX_APPROACH,
   },
   {
-    // With the phone on the floor, a step back lowers the hips too, but leaves every bone another size.
+    // Seen from the floor, a step back lowers the hips too, but it changes every bone's size.
     name: 'walked',
     hint: null,
     rejects: ({ before, bottom, after }) =>
