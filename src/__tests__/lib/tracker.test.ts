@@ -69,8 +69,8 @@ describe('one person', () => {
     expect(frames[2].calls).toEqual(['landmarks']);
   });
 
-  test.each([90, 270])(
-    'a small body that is turned %p degrees, with no face to detect, is found within 1.5 s',
+  test.each([0, 90, 270])(
+    'a small body to one side, turned %p degrees, with no face to detect, is found within 1.5 s',
     async (turn) => {
       const small = scaledTo(turnedClockwise(body, turn), { width: 240, height: 240 });
       const room = blankPicture(480, 400);

@@ -40,7 +40,7 @@ export interface Follower {
   changes: ChangeWatch;
   /** Around the body, or where it was a moment ago. */
   place: Box | null;
-  /** How many regions of the sweep have been tried, and how many when the picture last changed. */
+  /** How many frames of the sweep have been tried, and how many when the picture last changed. */
   swept: number;
   sweptAtChange: number;
   closeLooks: number;
@@ -84,7 +84,7 @@ export function hasBody({ need }: Follower): boolean {
   return need.skeleton.length > 0;
 }
 
-/** Looks where the body is expected, then asks the detector, then tries one region of the sweep. */
+/** Looks where the body is expected, then asks the detector, then goes on with the sweep. */
 function stepsFor(
   follower: Follower,
   thumbnail: Thumbnail,
@@ -103,9 +103,11 @@ function stepsFor(
   }
   const whole: Look = { model: 'detector', region: wholePicture(thumbnail), hidden };
   if (detect) steps.push({ look: whole, unless: BELIEVED });
-  if (sweep.length > 0) {
+  // A body that was here a moment ago is best found where it was, so its frames are kept short.
+  const guesses = (sweep[swept % sweep.length] ?? []).slice(0, follower.place ? 1 : undefined);
+  for (const guess of guesses) {
     steps.push({
-      look: { model: 'landmarks', region: sweep[swept % sweep.length], hidden },
+      look: { model: 'landmarks', region: guess, hidden },
       unless: !belief.wasClear && swept < sweep.length ? CLEAR : BELIEVED,
       guessed: true,
     });

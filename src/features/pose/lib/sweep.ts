@@ -2,17 +2,12 @@ import type { Size } from '../types';
 import { type Box, isInside } from './box';
 import { type Region, wholePicture } from './region';
 
-/** A phone on the floor sees a body on the floor a little below the middle of its picture. */
-const FLOOR_LINE = 0.58;
+/** A phone on the floor sees the user's hips a little below the middle of its picture. */
+const HIP_LINE = 0.58;
 
-/**
- * Where to try the landmark model for a body that the detector misses, as it does when the face is
- * hidden. The model finds a body only if it is near the region's centre, size and way up, so these
- * cover an upright body, and then a level one at three sizes, lying either way.
- */
-export function sweepOf(picture: Size, hidden: Box[]): Region[] {
+/** Three sizes, lying either way. Each place is a side and a centre, as shares of the width. */
+function levelRegions({ width, height }: Size): Region[] {
   'worklet';
-  // A side and a centre, as shares of the picture's width.
   const places = [
     [1, 0.5],
     [0.75, 0.33],
@@ -22,16 +17,49 @@ export function sweepOf(picture: Size, hidden: Box[]): Region[] {
     [0.5, 0.25],
     [0.5, 0.75],
   ];
-  const regions = [wholePicture(picture)];
-  for (const [side, x] of places) {
-    for (const angle of [Math.PI / 2, -Math.PI / 2]) {
-      regions.push({
-        x: x * picture.width,
-        y: FLOOR_LINE * picture.height,
-        side: side * picture.width,
-        angle,
-      });
-    }
-  }
-  return regions.filter((region) => !hidden.some((box) => isInside(region, box)));
+  return places.flatMap(([side, x]) =>
+    [Math.PI / 2, -Math.PI / 2].map((angle) => ({
+      x: x * width,
+      y: HIP_LINE * height,
+      side: side * width,
+      angle,
+    }))
+  );
+}
+
+/** For someone small or to one side. Each place is a side and an offset, as shares of the long side. */
+function uprightRegions({ width, height }: Size): Region[] {
+  'worklet';
+  const places = [
+    [0.42, 0],
+    [0.42, -0.16],
+    [0.42, 0.16],
+    [0.42, -0.32],
+    [0.42, 0.32],
+    [0.7, -0.27],
+    [0.7, 0.27],
+  ];
+  const long = Math.max(width, height);
+  return places
+    .map(([side, offset]) => ({
+      x: width / 2 + offset * long,
+      y: HIP_LINE * height,
+      side: side * long,
+      angle: 0,
+    }))
+    .filter(({ x }) => x > 0 && x < width);
+}
+
+/**
+ * Where to try the landmark model, frame by frame, for a body that the detector misses, as it does
+ * when the face is hidden. The model finds only a body that is near the region's centre, size and
+ * way up. Level and upright regions share frames, so that neither waits for the other.
+ */
+export function sweepOf(picture: Size, hidden: Box[]): Region[][] {
+  'worklet';
+  const upright = uprightRegions(picture);
+  const pairs = levelRegions(picture).map((level, at) => [level, ...upright.slice(at, at + 1)]);
+  return [[wholePicture(picture)], ...pairs]
+    .map((regions) => regions.filter((region) => !hidden.some((box) => isInside(region, box))))
+    .filter((regions) => regions.length > 0);
 }
