@@ -22,7 +22,7 @@ import {
   playFrames,
   withJointsFrom,
 } from '../support/counting';
-import { drifting, flight, KNEELING, nudgePhone } from '../support/otherMoves';
+import { allFours, drifting, flight, KNEELING, nudgePhone } from '../support/otherMoves';
 
 const filmed = (script, filming = {}) => film('squat', [stand(1000), script, hold(500)], filming);
 const squats = (script, filming = {}) => playFrames('squat', filmed(script, filming));
@@ -43,6 +43,18 @@ describe('what is no squat', () => {
     expect(
       squats(script, { orientation: 'landscape', distance: 3.5, confidence: { ankle: 0 } }).reps
     ).toBe(0);
+  });
+
+  test('rocking back from all fours, with the feet out of the picture', () => {
+    const up = { ...allFours(0).at(0).posture, lean: 84 };
+    const rock = [moveInto({ ...up, hips: point(-0.48, 0.13), lean: 86 }, 800), moveInto(up, 800)];
+    const script = [pose(up, 1000), rock, rock];
+    expect(
+      play('squat', script, { orientation: 'landscape', confidence: { ankle: 0 } })
+    ).toMatchObject({
+      reps: 0,
+      hints: ['Stay on your feet'],
+    });
   });
 
   test('a dip that ends bent over, as on the way to the floor', () => {
