@@ -1,6 +1,6 @@
 import { readBody } from '@/features/counting/body/body';
 import { mismatch } from '@/features/counting/body/identity';
-import { hold, plank, pushup, squat, stand } from '@/features/pose/scripted/moves';
+import { getDown, hold, plank, pushup, squat, stand } from '@/features/pose/scripted/moves';
 import { perform } from '@/features/pose/scripted/perform';
 import { createSession } from '@/features/session/lib/machine';
 
@@ -112,7 +112,12 @@ test('someone who has sat down does not hold off the search', () => {
   expect(playRoom('squat', 14_000, [seated, person(set(3), { x: 400, from: 6000 })]).reps).toBe(3);
 });
 
-test('nor does someone whose tries never count', () => {
+test('a user who gets down to rest is not given up for someone who only stands there', () => {
+  const resting = person([set(2), getDown(plank(8000))], { x: 400 });
+  expect(playRoom('squat', 15_000, [still, resting]).attention.userAt.x).toBeGreaterThan(400);
+});
+
+test('someone whose tries never count does not hold off the search', () => {
   const { views } = playRoom('squat', 11_000, [
     person([stand(1000), squat({ reps: 4, depth: 0.2, ms: 2500 })]),
   ]);

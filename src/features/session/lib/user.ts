@@ -74,8 +74,12 @@ export function createUser(exercise: Exercise): User {
 
   /** Someone who has a better claim than `current`, and has had it for long enough. */
   function findSuccessor(current: Person, ts: number, counting: boolean): Person | null {
-    const leads = (other: Person) =>
-      readiness(other, ts, counting) > readiness(current, ts, counting);
+    // Someone who has made a rep is not given up for one who merely stands ready.
+    const toBeat = Math.max(
+      readiness(current, ts, counting),
+      current.scoredAt > -Infinity ? READINESS.ready : 0
+    );
+    const leads = (other: Person) => readiness(other, ts, counting) > toBeat;
     const person = others.find(isOwed) ?? (isMidSet(current, ts) ? null : others.find(leads));
     if (person !== rival?.person) rival = person ? { person, since: ts } : null;
     if (!rival) return null;
