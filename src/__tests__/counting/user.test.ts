@@ -113,7 +113,7 @@ test('someone who has sat down does not hold off the search', () => {
 });
 
 test('a user who gets down to rest is not given up for someone who only stands there', () => {
-  const resting = person([set(2), getDown(plank(8000))], { x: 400 });
+  const resting = person([set(2), getDown(plank(0)), plank(8000)], { x: 400, ...FLOOR_WORK });
   expect(playRoom('squat', 15_000, [still, resting]).attention.userAt.x).toBeGreaterThan(400);
 });
 
