@@ -6,6 +6,7 @@ import { hipAngleOf, slopeFrom } from '../body/posture';
 import type { Check, RepCheck } from '../types';
 import type { SquatSample } from './measure';
 import { scaleFrom } from './stance';
+import { couldBeStanding } from './standing';
 
 const STAY_UP = 'Stay on your feet';
 
@@ -47,9 +48,12 @@ export const POSTURE_CHECKS: Check<Body>[] = [
     rejects: (body) => slopeFrom(body, 'knee') < MIN_BODY_SLOPE && hipAngleOf(body) > OPEN_HIP,
   },
   {
+    // Level shins under upright thighs. Under level thighs, they are a deep squat's misplaced ankles.
     name: 'kneeling',
     hint: STAY_UP,
-    rejects: (body) => mostOfKnown(alongBone(body, 'ankle', 'knee', elevation)) < MIN_SHIN_SLOPE,
+    rejects: (body) =>
+      mostOfKnown(alongBone(body, 'ankle', 'knee', elevation)) < MIN_SHIN_SLOPE &&
+      couldBeStanding(body),
   },
 ];
 
