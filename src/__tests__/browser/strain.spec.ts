@@ -32,7 +32,7 @@ test('the second half of a double tap does not reach the next screen', async ({ 
   await doubleTap(page, 'Reset all data');
   await doubleTap(page, 'Cancel');
   await doubleTap(page, 'Edit blocked apps: 1 app');
-  await doubleTap(page, 'Cancel');
+  await doubleTap(page, 'Close');
   await doubleTap(page, 'Back');
   await expect(page).toHaveURL('/settings');
   await press(page, 'Back');
