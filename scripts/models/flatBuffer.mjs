@@ -1,11 +1,12 @@
 // Just enough of the FlatBuffers format to edit a TFLite file. A reference can only point forward,
-// so new tables are written in front of the old file, which stays whole behind them. A place is
+// so new tables are written in front of the old file, which keeps its size behind them. A place is
 // therefore a distance from the end, and does not change as the file grows.
 
 const WORD = 4;
 const DATA_ALIGNMENT = 16;
 
-export function openFlatBuffer(file) {
+export function openFlatBuffer(original) {
+  const file = Buffer.from(original);
   const parts = [file];
   let length = file.length;
 
@@ -23,6 +24,11 @@ export function openFlatBuffer(file) {
   function itemsOf(table, field) {
     const list = follow(fieldOf(table, field));
     return Array.from({ length: int(list) }, (_, index) => list - WORD * (index + 1));
+  }
+
+  function readBytes({ place }, field) {
+    const list = follow(fieldOf(place, field));
+    return file.subarray(file.length - list + WORD).subarray(0, int(list));
   }
 
   function prepend(bytes) {
@@ -46,16 +52,28 @@ export function openFlatBuffer(file) {
 
   return {
     root: { place: follow(file.length) },
-    readNumber: ({ place }, field) => int(fieldOf(place, field)),
+    /** Zero for a field that is left out. */
+    readNumber({ place }, field) {
+      const at = fieldOf(place, field);
+      return at === null ? 0 : int(at);
+    },
     readNumbers: ({ place }, field) => itemsOf(place, field).map(int),
+    readBytes,
+    readTable: ({ place }, field) => ({ place: follow(fieldOf(place, field)) }),
     readTables: ({ place }, field) => itemsOf(place, field).map((at) => ({ place: follow(at) })),
 
+    /** Rewrites an old table's bytes where they are, so `bytes` must not be longer. */
+    shortenBytes(table, field, bytes) {
+      bytes.copy(readBytes(table, field));
+      file.writeInt32LE(bytes.length, file.length - follow(fieldOf(table.place, field)));
+    },
     writeList: (values) => writeWords([values.length, ...values]),
-    /** For text and for a tensor's data. */
-    writeBytes(bytes) {
+    /** Takes a typed array. The zero after it is what a text must end in. */
+    writeArray(values) {
+      const bytes = Buffer.from(values.buffer, values.byteOffset, values.byteLength);
       align(DATA_ALIGNMENT, bytes.length + 1);
       prepend(Buffer.concat([bytes, Buffer.of(0)]));
-      return writeWords([bytes.length]);
+      return writeWords([values.length]);
     },
     /** Takes the first fields in the schema's order. Each gets a word, whose first byte is its lowest. */
     writeTable(fields) {

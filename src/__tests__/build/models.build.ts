@@ -1,13 +1,21 @@
 import { execFileSync } from 'node:child_process';
+import { resolve } from 'node:path';
 
-test("the edited models give the stock models' outputs, less the mask", () => {
-  const script = [require.resolve('tsx/cli'), 'src/__tests__/support/compareModels.ts'];
-  const { landmarks, detector } = JSON.parse(execFileSync(process.execPath, script));
-  expect(landmarks).toEqual(
-    [39 * 5, 1, 64 * 64 * 39, 39 * 3].map((length) => ({ length, error: 0 }))
-  );
-  // Its input is scaled and shifted, which rounds twice inside the model and once outside.
-  expect(detector).toEqual(
-    [2254 * 12, 2254].map((length) => ({ length, error: expect.closeTo(0, 2) }))
-  );
+const corpus = process.env.CORPUS_DIR;
+if (!corpus)
+  process.stderr.write('Comparing the models on patterns only: CORPUS_DIR is not set.\n');
+const videos = (corpus ? ['squat-15', 'plank-07'] : []).map((name) =>
+  resolve(corpus, 'clips', `${name}.mp4`)
+);
+
+// The edits change the order of some sums, and so their rounding.
+const twentiethOfAPixel = expect.closeTo(0, 1);
+const rounding = expect.closeTo(0, 2);
+
+test("the edited models give the stock models' outputs for all that the app reads", () => {
+  const script = [require.resolve('tsx/cli'), 'src/__tests__/support/compareModels.ts', ...videos];
+  expect(JSON.parse(execFileSync(process.execPath, script))).toEqual({
+    landmarks: [twentiethOfAPixel, rounding, rounding, rounding],
+    detector: [rounding, rounding],
+  });
 });

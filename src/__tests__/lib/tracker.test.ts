@@ -5,6 +5,7 @@ import { shotOf } from '@/features/pose/lib/shot';
 import { thumbnailOf } from '@/features/pose/lib/thumbnail';
 import { createTracker } from '@/features/pose/lib/tracker';
 
+import { jointIn } from '../support/counting';
 import {
   blankPicture,
   DOT_MODELS,
@@ -52,8 +53,8 @@ describe('one person', () => {
       ['landmarks'],
       ['landmarks'],
     ]);
-    const knee = frames[2].keypoints.find(({ name }) => name === 'left_knee');
-    expect(Math.hypot(knee.x - (480 - DOTS[25][1]), knee.y - DOTS[25][0])).toBeLessThan(6);
+    const knee = jointIn(frames[2], 'left_knee');
+    expect(Math.hypot(knee.x - (480 - DOTS[9][1]), knee.y - DOTS[9][0])).toBeLessThan(6);
   });
 
   test("the 3D pose is turned back from the crop's axes to the picture's", async () => {
@@ -115,9 +116,14 @@ test('someone whom the detector misses as they come in is found within a second'
 
 describe('a body that is hard to see', () => {
   const AROUND_BODY = { x: 240, y: 240, side: 400, angle: 0 };
-  const joints = Object.values(DOTS)
-    .slice(0, 13)
-    .map(([x, y]) => ({ x, y, visibility: 1, presence: 1, peak: 1, world: { x: 0, y: 0, z: 0 } }));
+  const joints = DOTS.slice(0, 13).map(([x, y]) => ({
+    x,
+    y,
+    visibility: 1,
+    presence: 1,
+    peak: 1,
+    world: { x: 0, y: 0, z: 0 },
+  }));
 
   /** The first 2 s, with a model whose `find` gives evidence and the next region for each region. */
   async function evidenceSeen(find, closely = false) {

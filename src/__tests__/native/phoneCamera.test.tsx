@@ -67,9 +67,9 @@ async function mountSource(attention = () => ({ userAt: null, searching: false }
 /** The skeleton must lie on the user's reflection, which is what the preview shows. */
 function expectOnReflection({ keypoints, size, previewFlipped }, upright) {
   expect(size.width / size.height).toBe(upright.width / upright.height);
-  const misses = [0, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28].map((landmark, at) => {
+  const misses = DOTS.slice(0, 13).map(([dotX, dotY], at) => {
     const { x, y } = onPreview(keypoints[at], size, upright, { previewFlipped });
-    return Math.hypot(x - (upright.width - DOTS[landmark][0]), y - DOTS[landmark][1]);
+    return Math.hypot(x - (upright.width - dotX), y - dotY);
   });
   expect(Math.max(...misses)).toBeLessThan(8);
   expect(Math.min(...keypoints.map(({ confidence }) => confidence))).toBeGreaterThan(0.9);

@@ -7,6 +7,8 @@ import { paced } from './paced';
 /** A phone on the floor, tilted up, as most people place it. */
 export const ON_THE_FLOOR = { height: 0.1, pitch: 15 };
 
+export const jointIn = ({ keypoints }, name) => keypoints.find((point) => point.name === name);
+
 /** Plays frames through a session that is already counting, and keeps the view after each. */
 export function playFrames(exercise, frames, firstState = 'active') {
   const session = createSession(exercise, firstState);

@@ -2,27 +2,27 @@
 // input. The real models cannot be called synchronously outside a phone.
 const DOT_RADIUS = 7;
 const GREEN_STEP = 6;
-const HIPS = 33;
-const CROWN = 34;
+const HIPS = 13;
+const CROWN = 14;
 
-/** By BlazePose's landmark numbers, in a picture 480 pixels square. It leans, to be lopsided. */
-export const DOTS = {
-  0: [262, 95],
-  11: [290, 140],
-  12: [215, 135],
-  13: [330, 175],
-  14: [190, 190],
-  15: [350, 130],
-  16: [180, 240],
-  23: [265, 250],
-  24: [205, 245],
-  25: [280, 315],
-  26: [200, 320],
-  27: [275, 390],
-  28: [190, 385],
-  [HIPS]: [235, 248],
-  [CROWN]: [268, 65],
-};
+/** In the landmark model's order, in a picture 480 pixels square. It leans, to be lopsided. */
+export const DOTS = [
+  [262, 95],
+  [290, 140],
+  [215, 135],
+  [330, 175],
+  [190, 190],
+  [350, 130],
+  [180, 240],
+  [265, 250],
+  [205, 245],
+  [280, 315],
+  [200, 320],
+  [275, 390],
+  [190, 385],
+  [235, 248],
+  [268, 65],
+];
 
 export const blankPicture = (width, height) => ({
   width,
@@ -43,8 +43,8 @@ function redraw({ pixels }, width, height, sourceOf) {
 export function drawPeople(width, height, shifts) {
   const picture = blankPicture(width, height);
   shifts.forEach((shift, person) => {
-    for (const [index, [x, y]] of Object.entries(DOTS)) {
-      const colour = 255 | ((Number(index) * GREEN_STEP) << 8) | (person << 16);
+    for (const [index, [x, y]] of DOTS.entries()) {
+      const colour = 255 | ((index * GREEN_STEP) << 8) | (person << 16);
       for (let row = y - DOT_RADIUS; row < y + DOT_RADIUS; row++) {
         const middle = row * width + x + shift;
         picture.pixels.fill(colour, middle - DOT_RADIUS, middle + DOT_RADIUS);
@@ -112,15 +112,15 @@ function detect([input]) {
 
 function findLandmarks([input]) {
   const dots = findDots(input, 256);
-  const values = new Float32Array(39 * 5);
-  const heatmap = new Float32Array(64 * 64 * 39).fill(-20);
-  const world = new Float32Array(39 * 3);
+  const values = new Float32Array(DOTS.length * 5);
+  const heatmap = new Float32Array(64 * 64 * DOTS.length).fill(-20);
+  const world = new Float32Array(DOTS.length * 3);
   for (const [index, [x, y]] of dots) {
     world.set([(x - 128) / 100, (y - 128) / 100, 0], index * 3);
     values.set([x, y, 0, 10, 10], index * 5);
-    heatmap[(Math.round(y / 4) * 64 + Math.round(x / 4)) * 39 + index] = 10;
+    heatmap[(Math.round(y / 4) * 64 + Math.round(x / 4)) * DOTS.length + index] = 10;
   }
-  const found = Float32Array.of(dots.size === Object.keys(DOTS).length ? 1 : 0);
+  const found = Float32Array.of(dots.size === DOTS.length ? 1 : 0);
   return [values, found, heatmap, world].map(({ buffer }) => buffer);
 }
 

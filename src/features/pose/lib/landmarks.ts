@@ -4,9 +4,10 @@ import { sigmoid } from './sigmoid';
 
 export const LANDMARKS_SIDE = 256;
 
-const LANDMARK_COUNT = 39;
-const HIPS_LANDMARK = 33;
-const CROWN_LANDMARK = 34;
+// The edited model gives the joints in the order of KEYPOINT_NAMES, then these two.
+const HIPS_LANDMARK = 13;
+const CROWN_LANDMARK = 14;
+const LANDMARK_COUNT = 15;
 const HEATMAP_SIDE = 64;
 const WINDOW_RADIUS = 3;
 const MIN_PEAK_TO_REFINE = 0.5;
@@ -96,8 +97,9 @@ export function readSighting(outputs: Float32Array[], region: Region): Sighting 
   'worklet';
   const bodyProbability = outputs[1][0];
   if (!(bodyProbability >= 0.5)) return null;
-  const noseAndLimbJoints = [0, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
-  const landmarks = noseAndLimbJoints.map((index) => readLandmark(outputs, index, region));
+  const landmarks = Array.from({ length: HIPS_LANDMARK }, (_, index) =>
+    readLandmark(outputs, index, region)
+  );
   return {
     landmarks,
     evidence: bodyEvidence(landmarks),
