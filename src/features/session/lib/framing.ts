@@ -63,8 +63,10 @@ function findFix(needed: Keypoint[], frame: PoseFrame, size: Size, warned: boole
   if (atTop) return 'tiltUp';
   if (atBottom) return 'tiltDown';
 
-  const reach = frame.keypoints.flatMap((a) => frame.keypoints.map((b) => distance(a, b)));
-  return Math.max(...reach) < Math.max(width, height) * MIN_REACH ? 'closer' : null;
+  const { keypoints } = frame;
+  const leastReach = Math.max(width, height) * MIN_REACH;
+  const small = keypoints.every((a) => keypoints.every((b) => distance(a, b) < leastReach));
+  return small ? 'closer' : null;
 }
 
 function clarityOf(confidences: number[]): Clarity {
