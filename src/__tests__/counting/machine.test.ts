@@ -13,7 +13,7 @@ import { perform } from '@/features/pose/scripted/perform';
 import { createSession } from '@/features/session/lib/machine';
 import { createSight } from '@/features/session/lib/sight';
 
-import { mapKeypoints, ON_THE_FLOOR, play, playFrames } from '../support/counting';
+import { jointIn, mapKeypoints, ON_THE_FLOOR, play, playFrames } from '../support/counting';
 import { paced } from '../support/paced';
 
 const firstTime = (views, state) => views.find((view) => view.state === state)?.ts;
@@ -269,9 +269,7 @@ test.each([
   'the %s count has changed by the frame in which the body is back at the top',
   (exercise, script, height) => {
     const frames = perform(script, { orientation: 'landscape', distance: 3.5 });
-    const heights = frames.map(({ keypoints }) =>
-      height((name) => keypoints.find((point) => point.name === name))
-    );
+    const heights = frames.map((frame) => height((name) => jointIn(frame, name)));
     const bottom = heights.indexOf(Math.max(...heights));
     const backUp = heights.findIndex(
       (y, at) => at > bottom && y - heights[0] < (heights[bottom] - heights[0]) * 0.08

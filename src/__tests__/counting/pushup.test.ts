@@ -1,7 +1,7 @@
 import { getDown, getUp, hold, pushup, squat, stand } from '@/features/pose/scripted/moves';
 import { perform } from '@/features/pose/scripted/perform';
 
-import { mapKeypoints, ON_THE_FLOOR, play, playFrames } from '../support/counting';
+import { jointIn, mapKeypoints, ON_THE_FLOOR, play, playFrames } from '../support/counting';
 import { bow, curl, lieFlat, overheadPress } from '../support/otherMoves';
 
 const pushups = (script, scene = {}) => play('pushup', [script, hold(500)], scene);
@@ -100,7 +100,7 @@ test('a far arm that is hidden at the bottom can show the top', () => {
 
 test('rows, where the hands travel and the shoulders stay, count nothing', () => {
   const frames = perform([pushup({ reps: 3 }), hold(500)], { orientation: 'landscape' });
-  const shoulderY = (frame) => frame.keypoints.find(({ name }) => name === 'left_shoulder').y;
+  const shoulderY = (frame) => jointIn(frame, 'left_shoulder').y;
   const rows = mapKeypoints(frames, (point, frame) => ({
     ...point,
     y: point.y - shoulderY(frame) + shoulderY(frames[0]),

@@ -7,6 +7,7 @@ import { plus, point } from '@/features/pose/scripted/vectors';
 import {
   asModel,
   film,
+  jointIn,
   misread,
   playAtHome,
   playFrames,
@@ -99,12 +100,7 @@ describe('what is no pushup', () => {
   test('a frame or two with the skeleton misplaced', () => {
     const frames = filmed(pushup({ bottom: 170 }));
     const [bottom] = filmed(pushup({ from: 80 }));
-    const glitch = misread(
-      frames,
-      /./,
-      ({ name }) => bottom.keypoints.find((it) => it.name === name),
-      [1000, 1100]
-    );
+    const glitch = misread(frames, /./, ({ name }) => jointIn(bottom, name), [1000, 1100]);
     expect(playFrames('pushup', glitch)).toMatchObject({
       reps: 0,
       refusals: ['tooBrief'],

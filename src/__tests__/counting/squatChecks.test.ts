@@ -16,6 +16,7 @@ import { walkTo } from '@/features/pose/scripted/walking';
 import {
   asModel,
   film,
+  jointIn,
   misread,
   ON_THE_FLOOR,
   play,
@@ -68,7 +69,7 @@ describe('what is no squat', () => {
 
   test('legs that the model folds under hips that stay put', () => {
     const frames = filmed(squat({ reps: 3, depth: 0.6 }));
-    const hipY = ({ keypoints }) => keypoints.find(({ name }) => name === 'left_hip').y;
+    const hipY = (frame) => jointIn(frame, 'left_hip').y;
     const still = misread(frames, /./, ({ y }, frame) => ({
       y: y - hipY(frame) + hipY(frames[0]),
     }));
@@ -141,18 +142,16 @@ describe('what is one all the same', () => {
 
   test('legs that are drawn straight for a moment, under hips that are still down', () => {
     const frames = filmed(squat({ pauseMs: 1000 }));
-    const joint = ({ keypoints }, name) => keypoints.find((it) => it.name === name);
     const straight = ({ name }, frame) => {
-      const { y, world } = joint(frames[0], name);
-      return { y: y + joint(frame, 'left_hip').y - joint(frames[0], 'left_hip').y, world };
+      const { y, world } = jointIn(frames[0], name);
+      return { y: y + jointIn(frame, 'left_hip').y - jointIn(frames[0], 'left_hip').y, world };
     };
     const seen = misread(frames, /knee|ankle|hip/, straight, [2300, 2350]);
     expect(playFrames('squat', seen).reps).toBe(1);
   });
 
   test('a deep squat whose ankles are drawn level with the knees', () => {
-    const knee = ({ keypoints }) => keypoints.find(({ name }) => name === 'left_knee');
-    const raised = (_, frame) => ({ y: knee(frame).y });
+    const raised = (_, frame) => ({ y: jointIn(frame, 'left_knee').y });
     const seen = misread(filmed(squat({ pauseMs: 1000 })), /ankle/, raised, [1900, 2700]);
     expect(playFrames('squat', seen).reps).toBe(1);
   });
@@ -160,9 +159,7 @@ describe('what is one all the same', () => {
   test('one frame of straight knees at the bottom does not split a rep in two', () => {
     const frames = filmed(squat({ pauseMs: 1000 }));
     const [upright] = frames;
-    const straight = ({ name }) => ({
-      world: upright.keypoints.find((it) => it.name === name).world,
-    });
+    const straight = ({ name }) => ({ world: jointIn(upright, name).world });
     expect(playFrames('squat', misread(frames, /./, straight, [2400, 2450]))).toMatchObject({
       reps: 1,
       refusals: [],

@@ -16,9 +16,10 @@ import { walkBack, walkOut, walkTo } from '@/features/pose/scripted/walking';
 
 import * as other from '../support/otherMoves';
 
-const joint = (frame, name) => frame.keypoints.find((keypoint) => keypoint.name === name);
-const flat = (frame, name) => ({ ...joint(frame, `right_${name}`), z: 0 });
-const solid = (frame, name) => joint(frame, `right_${name}`).world;
+import { jointIn } from '../support/counting';
+
+const flat = (frame, name) => ({ ...jointIn(frame, `right_${name}`), z: 0 });
+const solid = (frame, name) => jointIn(frame, `right_${name}`).world;
 
 function angleAt(read, frame, names) {
   const [a, b, c] = names.map((name) => read(frame, name));
@@ -119,7 +120,7 @@ test('noise and dropouts follow the seed, at the size that was asked', () => {
 test('confidence can be set for a joint, and the extras left out', () => {
   const script = seenAs({ confidence: { knee: 0.3, left_knee: 0.6 } }, stand(100));
   const [frame] = perform(script, { withSize: false, withWorld: false });
-  const confidences = ['right_knee', 'left_knee', 'nose'].map((n) => joint(frame, n).confidence);
+  const confidences = ['right_knee', 'left_knee', 'nose'].map((n) => jointIn(frame, n).confidence);
   expect(confidences).toEqual([0.3, 0.6, 0.95]);
-  expect([frame.size, joint(frame, 'nose').world]).toEqual([undefined, undefined]);
+  expect([frame.size, jointIn(frame, 'nose').world]).toEqual([undefined, undefined]);
 });

@@ -29,10 +29,14 @@ function alongBones(body: Body, measure: Measure): number[] {
   return [...BONES.map(([from, to]) => mean(alongBone(body, from, to, measure))), shoulders];
 }
 
+export function longestBone(body: Body): number {
+  return mostOfKnown(alongBones(body, distance));
+}
+
 /** Pixels to the metre, which stay the same as a bone turns. With no 3D pose, only its pixels. */
 const scaleOf: Measure = (from, to) =>
   distance(from, to) /
-  (from.world && to.world ? distance({ ...from.world, z: 0 }, { ...to.world, z: 0 }) : 1);
+  (from.world && to.world ? Math.hypot(from.world.x - to.world.x, from.world.y - to.world.y) : 1);
 
 function jointShifts(before: Body, now: Body): number[] {
   const place = (body: Body, joint: LimbJoint) =>

@@ -41,7 +41,7 @@ export function slopeFrom(body: Body, joint: keyof typeof SHORTEST_REACH): numbe
  * Degrees by which the chest faces the floor: 90 face down, 0 upright or on one side, and -90 face
  * up. NaN without both shoulders in 3D.
  */
-export function chestDown({ left, right }: Body): number {
+function chestDown({ left, right }: Body): number {
   const [a, b] = [left.shoulder?.world, right.shoulder?.world];
   if (!a || !b) return NaN;
   // Square to the triangle of the shoulders and the middle of the hips.

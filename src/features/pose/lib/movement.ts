@@ -1,4 +1,4 @@
-import { HIPS, middleOf, shiftBetween, SHOULDERS, type Skeleton } from './skeleton';
+import { HIPS, middleOfPair, shiftBetween, SHOULDERS, type Skeleton } from './skeleton';
 
 /** Whether the trunk is moving, and at what tempo. */
 export interface Movement {
@@ -42,7 +42,7 @@ export function isStill(movement: Movement, ts: number): boolean {
 
 function trunkLevel(skeleton: Skeleton): number {
   'worklet';
-  return middleOf(skeleton, SHOULDERS).y + middleOf(skeleton, HIPS).y;
+  return middleOfPair(skeleton, SHOULDERS).y + middleOfPair(skeleton, HIPS).y;
 }
 
 export function noteMovement(movement: Movement, ts: number, skeleton: Skeleton): void {

@@ -3,9 +3,9 @@ import { createMovement, isStill, type Movement, noteMovement } from './movement
 import {
   ELBOWS,
   HIPS,
-  isSeen,
+  isPairSeen,
   KNEES,
-  middleOf,
+  middleOfPair,
   shiftBetween,
   SHOULDERS,
   type Skeleton,
@@ -60,7 +60,7 @@ export function createNeed(): Need {
 /** An exercise is read from the limbs that bear the body. Arms that bear nothing come and go. */
 function freeLimbs(skeleton: Skeleton): number[] {
   'worklet';
-  const [hips, knees, wrists] = [HIPS, KNEES, WRISTS].map((pair) => middleOf(skeleton, pair).y);
+  const [hips, knees, wrists] = [HIPS, KNEES, WRISTS].map((pair) => middleOfPair(skeleton, pair).y);
   return wrists > Math.max(hips, knees) ? [] : [ELBOWS, WRISTS];
 }
 
@@ -82,12 +82,12 @@ export function noteSkeleton(need: Need, ts: number, skeleton: Skeleton): void {
     found && before.length > 0 ? shiftBetween(before, skeleton, pairs) : NaN;
   const unneeded = found ? freeLimbs(skeleton) : [];
   need.missedAt = WATCHED_PAIRS.map((pair, at) => {
-    if (isSeen(skeleton, pair)) return null;
+    if (isPairSeen(skeleton, pair)) return null;
     return unneeded.includes(pair) ? -Infinity : (need.missedAt[at] ?? ts);
   });
   need.confirmed =
     shift([SHOULDERS, HIPS, KNEES]) < CONFIRMING_SHIFT &&
-    WATCHED_PAIRS.every((pair) => isSeen(before, pair) === isSeen(skeleton, pair));
+    WATCHED_PAIRS.every((pair) => isPairSeen(before, pair) === isPairSeen(skeleton, pair));
   need.speed = (1000 * shift([SHOULDERS, HIPS])) / (ts - need.lookedAt) || 0;
   need.skeleton = skeleton;
   need.lookedAt = ts;

@@ -25,12 +25,12 @@ export function toSkeleton(landmarks: Landmark[], picture: Size): Skeleton {
 }
 
 /** On either side. */
-export function isSeen(skeleton: Skeleton, pair: number): boolean {
+export function isPairSeen(skeleton: Skeleton, pair: number): boolean {
   'worklet';
   return skeleton.slice(pair, pair + 2).some(({ confidence }) => confidence >= MIN_CONFIDENCE);
 }
 
-export function middleOf(skeleton: Skeleton, pair: number): Point {
+export function middleOfPair(skeleton: Skeleton, pair: number): Point {
   'worklet';
   const [left, right] = [skeleton[pair], skeleton[pair + 1]];
   return { x: (left.x + right.x) / 2, y: (left.y + right.y) / 2 };
@@ -40,7 +40,7 @@ export function middleOf(skeleton: Skeleton, pair: number): Point {
 export function shiftBetween(before: Skeleton, now: Skeleton, pairs: number[]): number {
   'worklet';
   const shifts = pairs.map((pair) => {
-    const [was, is] = [middleOf(before, pair), middleOf(now, pair)];
+    const [was, is] = [middleOfPair(before, pair), middleOfPair(now, pair)];
     return Math.hypot(is.x - was.x, is.y - was.y);
   });
   return Math.max(...shifts) / sizeOf(boxAround(now, 0));

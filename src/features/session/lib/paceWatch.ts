@@ -1,9 +1,9 @@
-import { alongBone, type Body, readBody, sidesWith } from '@/features/counting/body/body';
-import { distance } from '@/features/counting/body/geometry';
+import { readBody, sidesWith } from '@/features/counting/body/body';
+import { longestBone } from '@/features/counting/body/identity';
 import { EXERCISE_RULES } from '@/features/counting/exercises';
 import type { PoseFrame } from '@/features/pose/types';
 import type { Exercise } from '@/shared/exercises';
-import { mean, mostOfKnown } from '@/shared/math';
+import { mean } from '@/shared/math';
 
 import { MAX_FRAME_GAP_MS } from './sight';
 
@@ -33,14 +33,6 @@ const FAST_REP_MS = 600;
 const SHOW_FOR_MS = 5000;
 /** A run of fast reps can pass for one slow one, so the advice waits to see what follows it. */
 const SHOW_AFTER_SLOW_REP_MS = 1200;
-
-function longestBone(body: Body): number {
-  return mostOfKnown([
-    ...alongBone(body, 'shoulder', 'hip', distance),
-    ...alongBone(body, 'shoulder', 'elbow', distance),
-    ...alongBone(body, 'hip', 'knee', distance),
-  ]);
-}
 
 /** Watches the body rise and fall, and counts the frames that each rep gets. */
 export function createPaceWatch(exercise: Exercise): PaceWatch {
