@@ -12,6 +12,7 @@ import {
 import { onFeet, squatting, STANDING } from '@/features/pose/scripted/postures';
 import { point } from '@/features/pose/scripted/vectors';
 import { walkTo } from '@/features/pose/scripted/walking';
+import { clamp } from '@/shared/math';
 
 import {
   asModel,
@@ -74,6 +75,17 @@ describe('what is no squat', () => {
       y: y - hipY(frame) + hipY(frames[0]),
     }));
     expect(playFrames('squat', still)).toMatchObject({ reps: 0, refusals: ['hipsStayed'] });
+  });
+
+  test('legs that the model folds on a walk across the picture, unlike a step aside', () => {
+    const frames = filmed(squat({ ms: 1500 }), { orientation: 'landscape' });
+    const thigh = jointIn(frames[0], 'left_knee').y - jointIn(frames[0], 'left_hip').y;
+    const carried = (thighs) =>
+      misread(frames, /./, ({ x }, { ts }) => ({
+        x: x + thighs * thigh * clamp((ts - 1300) / 900, 0, 1),
+      }));
+    expect(playFrames('squat', carried(3.5))).toMatchObject({ reps: 0, refusals: ['walkedPast'] });
+    expect(playFrames('squat', carried(1.5)).reps).toBe(1);
   });
 
   test('knees that bend only in 3D: not even a try', () => {

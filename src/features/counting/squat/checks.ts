@@ -28,6 +28,8 @@ const MIN_SCALE_ON_THE_SPOT = 0.9;
 
 // In thigh lengths.
 const DEEPEST_STEP = 0.42;
+/** A squat that steps to the side moves the hips by about one. */
+const WIDEST_SIDE_STEP = 2.5;
 const DEEPEST_BOW = 0.7;
 const LEAVING_FLOOR = 0.08;
 
@@ -81,6 +83,13 @@ export const REP_CHECKS: RepCheck<SquatSample>[] = [
     rejects: ({ before, bottom, after }) =>
       bottom.depth < DEEPEST_STEP &&
       Math.min(scaleFrom(before, after), scaleFrom(after, before)) < MIN_SCALE_ON_THE_SPOT,
+  },
+  {
+    // Walking across the picture blurs the legs, and the model may draw them folded.
+    name: 'walkedPast',
+    hint: null,
+    rejects: ({ before, after }) =>
+      Math.abs(after.hipX - before.hipX) > WIDEST_SIDE_STEP * before.thigh,
   },
   {
     // Picking something up, or bending down to the floor.

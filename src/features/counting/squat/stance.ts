@@ -5,6 +5,7 @@ import { angleIn3D, centre, distance } from '../body/geometry';
 
 /** How the legs stand in one frame, in picture units. What is not seen is NaN. */
 export interface Stance {
+  hipX: number;
   hipY: number;
   /** How far the hips are above the knees, and above the ankles. */
   overKnees: number;
@@ -33,8 +34,10 @@ function kneeAngleOf(body: Body): number {
 }
 
 export function stanceOf(body: Body): Stance {
+  const hips = centre(sidesWith(body, ['hip']).map(({ hip }) => hip));
   return {
-    hipY: centre(sidesWith(body, ['hip']).map(({ hip }) => hip)).y,
+    hipX: hips.x,
+    hipY: hips.y,
     // The straighter leg carries the weight: lifting the other one is no squat.
     overKnees: mostOfKnown(alongBone(body, 'knee', 'hip', rise)),
     overAnkles: mostOfKnown(alongBone(body, 'ankle', 'hip', rise)),
