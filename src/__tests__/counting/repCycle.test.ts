@@ -5,14 +5,14 @@ const WRONG = 'wrong';
 const times = (count, level) => Array(count).fill(level);
 const REP = [-0.5, 0.5, 1.5, 2, 1.5, 0.5, -0.5];
 
-function cycle(levels, frameMs = 100) {
+function cycle(levels, frameMs = 100, repChecks = []) {
   const counter = createRepCycle({
     top: 0,
     bottom: 1,
     hints: { tooShallow: 'lower', notBackUp: 'higher' },
     createMeasure: () => (body) => body,
     postureChecks: [{ name: 'posture', hint: 'posture', rejects: ({ depth }) => depth === WRONG }],
-    repChecks: [],
+    repChecks,
   });
   const readings = levels.flat().map((depth, index) => {
     counter.update({ ts: index * frameMs, depth });
@@ -42,6 +42,26 @@ test('a sway is no try, even with a bad frame in it', () => {
   expect(cycle([-0.5, times(4, 0.1), 0.5, times(4, 0.1), -0.5])).toMatchObject({
     tries: [],
     hints: [],
+  });
+});
+
+test('a quick rep that a slow camera sees in only a frame or two is no bounce', () => {
+  expect([cycle([-0.5, 2, 2, -0.5], 125).reps, cycle([-0.5, 2, -0.5], 200).reps]).toEqual([1, 1]);
+});
+
+describe('a check of the bottom', () => {
+  const MISPLACED = 3;
+  const checks = [
+    { name: 'check', hint: null, rejects: ({ bottom }) => bottom.depth === MISPLACED },
+  ];
+  const reps = (bottom) => cycle([-0.5, 0.5, bottom, 0.5, -0.5], 100, checks).reps;
+
+  test('is not failed by one bad frame among good ones', () => {
+    expect(reps([2, MISPLACED, 2])).toBe(1);
+  });
+
+  test('is failed by two, or by the only frame that is deep enough', () => {
+    expect([reps([2, MISPLACED, MISPLACED, 2]), reps([0.8, MISPLACED, 0.8])]).toEqual([0, 0]);
   });
 });
 

@@ -16,7 +16,8 @@ const SHOW_HINT_MS = 2500;
 /** The part of a try that is below the top. */
 interface Dip<Measured> {
   startedAt: number;
-  bottom: Measured;
+  /** Its two lowest frames, the lowest first. */
+  lowest: Measured[];
   stroke: Stroke;
   wrongPosture?: Refusal;
 }
@@ -39,7 +40,7 @@ export function createRepCycle<Measured extends Sample>(rules: RepRules<Measured
   let ts = 0;
 
   function endTry(
-    { startedAt, bottom }: Pick<Dip<Measured>, 'startedAt' | 'bottom'>,
+    { startedAt, lowest: [bottom] }: Pick<Dip<Measured>, 'startedAt' | 'lowest'>,
     refusal?: Refusal
   ): void {
     lastTry = { from: startedAt, to: ts, depth: bottom.depth, refusedBy: refusal?.name ?? null };
@@ -51,7 +52,11 @@ export function createRepCycle<Measured extends Sample>(rules: RepRules<Measured
   }
 
   function judge(ended: Dip<Measured>, rep: Rep<Measured>): void {
-    const check = rules.repChecks.find(({ rejects }) => rejects(rep));
+    // A frame with a misplaced joint often measures lowest, so it cannot refuse a rep by itself.
+    const bottoms = ended.lowest.filter((sample) => sample === rep.bottom || levelOf(sample) >= 1);
+    const check = rules.repChecks.find(({ rejects }) =>
+      bottoms.every((bottom) => rejects({ ...rep, bottom }))
+    );
     const refusal = ended.wrongPosture ?? check;
     if (rep.after.ts - rep.before.ts < MIN_REP_MS) {
       endTry(ended, { name: 'tooBrief', hint: null });
@@ -67,9 +72,9 @@ export function createRepCycle<Measured extends Sample>(rules: RepRules<Measured
   }
 
   function reachTop(after: Measured): void {
-    if (top && dip?.stroke.isRealTry()) judge(dip, { before: top, bottom: dip.bottom, after });
+    if (top && dip?.stroke.isRealTry()) judge(dip, { before: top, bottom: dip.lowest[0], after });
     else if (refused?.check.relents?.(refused.rep, after)) {
-      endTry({ startedAt: refused.rep.before.ts, bottom: refused.rep.bottom });
+      endTry({ startedAt: refused.rep.before.ts, lowest: [refused.rep.bottom] });
     }
     dip = null;
     top = after;
@@ -77,8 +82,8 @@ export function createRepCycle<Measured extends Sample>(rules: RepRules<Measured
 
   function followDip(sample: Measured): void {
     if (dip?.stroke.hasSunkAgain()) endTry(dip, { name: 'notBackUp', hint: hints.notBackUp });
-    dip ??= { startedAt: ts, bottom: sample, stroke: createStroke() };
-    if (levelOf(sample) > levelOf(dip.bottom)) dip.bottom = sample;
+    dip ??= { startedAt: ts, lowest: [], stroke: createStroke() };
+    dip.lowest = [...dip.lowest, sample].sort((a, b) => levelOf(b) - levelOf(a)).slice(0, 2);
     dip.stroke.follow(levelOf(sample), ts);
     if (dip.stroke.stalledForMs() >= STUCK_MS) hint = { words: hints.notBackUp, until: ts };
   }
@@ -93,7 +98,7 @@ export function createRepCycle<Measured extends Sample>(rules: RepRules<Measured
 
   function progress(): number {
     if (!dip || dip.wrongPosture) return 0;
-    const [level, deepest] = [levelOf(recent[recent.length - 1]), levelOf(dip.bottom)];
+    const [level, deepest] = [levelOf(recent[recent.length - 1]), levelOf(dip.lowest[0])];
     return clamp(deepest < 1 ? level / 2 : 1 - level / deepest / 2, 0, 1);
   }
 
