@@ -60,8 +60,8 @@ describe('a check of the bottom', () => {
     expect(reps([2, MISPLACED, 2])).toBe(1);
   });
 
-  test('is failed by two, or by the only frame that is deep enough', () => {
-    expect([reps([2, MISPLACED, MISPLACED, 2]), reps([0.8, MISPLACED, 0.8])]).toEqual([0, 0]);
+  test('is failed by two, or by one with too few deep frames against it', () => {
+    expect([reps([2, MISPLACED, MISPLACED, 2]), reps([2, MISPLACED, 0.8])]).toEqual([0, 0]);
   });
 });
 

@@ -6,6 +6,8 @@ import type { Counter, Refusal, Rep, RepCheck, RepRules, Sample, Try } from './t
 
 /** A trip from the top and back that is over sooner than this is a bad frame or a bounce. */
 const MIN_REP_MS = 340;
+/** A frame with a misplaced joint often measures lowest. This many other deep frames outvote it. */
+const WITNESSES = 2;
 /** A wrong posture is believed after this long. */
 const WRONG_POSTURE_MS = 400;
 /** How long the user may be stuck, short of the top or out of position, before they are told. */
@@ -16,7 +18,7 @@ const SHOW_HINT_MS = 2500;
 /** The part of a try that is below the top. */
 interface Dip<Measured> {
   startedAt: number;
-  /** Its two lowest frames, the lowest first. */
+  /** Its lowest frames, the lowest first. */
   lowest: Measured[];
   stroke: Stroke;
   wrongPosture?: Refusal;
@@ -52,11 +54,10 @@ export function createRepCycle<Measured extends Sample>(rules: RepRules<Measured
   }
 
   function judge(ended: Dip<Measured>, rep: Rep<Measured>): void {
-    // A frame with a misplaced joint often measures lowest, so it cannot refuse a rep by itself.
-    const bottoms = ended.lowest.filter((sample) => sample === rep.bottom || levelOf(sample) >= 1);
-    const check = rules.repChecks.find(({ rejects }) =>
-      bottoms.every((bottom) => rejects({ ...rep, bottom }))
-    );
+    const witnesses = ended.lowest.slice(1).filter((sample) => levelOf(sample) >= 1);
+    const isOutvoted = ({ rejects }: RepCheck<Measured>) =>
+      witnesses.length === WITNESSES && !witnesses.some((bottom) => rejects({ ...rep, bottom }));
+    const check = rules.repChecks.find((it) => it.rejects(rep) && !isOutvoted(it));
     const refusal = ended.wrongPosture ?? check;
     if (rep.after.ts - rep.before.ts < MIN_REP_MS) {
       endTry(ended, { name: 'tooBrief', hint: null });
@@ -83,7 +84,9 @@ export function createRepCycle<Measured extends Sample>(rules: RepRules<Measured
   function followDip(sample: Measured): void {
     if (dip?.stroke.hasSunkAgain()) endTry(dip, { name: 'notBackUp', hint: hints.notBackUp });
     dip ??= { startedAt: ts, lowest: [], stroke: createStroke() };
-    dip.lowest = [...dip.lowest, sample].sort((a, b) => levelOf(b) - levelOf(a)).slice(0, 2);
+    dip.lowest = [...dip.lowest, sample]
+      .sort((a, b) => levelOf(b) - levelOf(a))
+      .slice(0, 1 + WITNESSES);
     dip.stroke.follow(levelOf(sample), ts);
     if (dip.stroke.stalledForMs() >= STUCK_MS) hint = { words: hints.notBackUp, until: ts };
   }
