@@ -41,7 +41,7 @@ export function keepChannels(graph, tensor, isKept) {
 }
 
 /**
- * Stops working out channels that are always 0. Where later layers add to them they must still
+ * Stops working out channels that are taken for 0. Where later layers add to them they must still
  * exist, so they are put last and filled in by padding.
  */
 export function skipSilentChannels(graph, tensor, silent) {

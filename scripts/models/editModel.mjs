@@ -17,7 +17,7 @@ export function editDetector(stock) {
   return graph.save(addByteInput(graph, -1), graph.outputs, NOTICE);
 }
 
-/** Leaves out the work whose result is never read, or is always 0. */
+/** Leaves out the work whose result is never read, or has never been seen to leave 0. */
 export function editLandmarkModel(stock) {
   const graph = openGraph(stock);
   graph.dropAllBut(OUTPUTS);
