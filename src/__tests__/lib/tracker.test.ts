@@ -284,6 +284,16 @@ describe('other people', () => {
     for (const frame of after(frames, 300)) expect(noses(frame)).toEqual(near(second));
   });
 
+  test('a user who is hidden for a moment is seen in the first frame after it', async () => {
+    const onlyOther = drawPeople(760, 480, [330]);
+    const user = { userAt: { x: first, y: 240 }, searching: false };
+    const frames = await film(1600, (ts) => (ts < 600 ? one : ts < 1150 ? onlyOther : two), {
+      attentionAt: (ts) => ({ ...user, searching: ts > 600 }),
+    });
+    expect(noses(after(frames, 600)[0])).toEqual(near(second));
+    for (const frame of after(frames, 1150)) expect(noses(frame)).toEqual(near(first, second));
+  });
+
   test("the search changes nothing in a lone user's poses", async () => {
     const walking = (ts) => drawPeople(760, 480, [(ts / 20) | 0]);
     const poses = async (attention) =>

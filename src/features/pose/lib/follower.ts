@@ -8,7 +8,7 @@ import {
   updateBelief,
   worthOf,
 } from './belief';
-import { type Box, boxAround } from './box';
+import { type Box, boxAround, isInside } from './box';
 import { changeIn, type ChangeWatch, createChangeWatch, noteSeen } from './change';
 import type { Sighting } from './landmarks';
 import type { Finding, Look } from './look';
@@ -186,6 +186,12 @@ export function takeFinding(follower: Follower, finding: Finding, ts: number): v
   }
   const inHand = worthOf(belief, follower.best, ts);
   follower.untried = untried.filter((step) => inHand < step.unless);
+}
+
+/** Whether this frame's looks found a body away from the one that was being followed. */
+export function hasStrayed({ belief, best, place }: Follower, ts: number): boolean {
+  'worklet';
+  return place !== null && worthOf(belief, best, ts) >= BELIEVED && !isInside(best!.region, place);
 }
 
 /** Call once the looks of a frame are done, if it had any. */

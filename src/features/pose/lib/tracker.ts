@@ -5,6 +5,7 @@ import {
   createFollower,
   type Follower,
   hasBody,
+  hasStrayed,
   planLooks,
   takeFinding,
 } from './follower';
@@ -106,12 +107,27 @@ export function beginFrame(
   return nextTurn(tracker);
 }
 
+/**
+ * When the user is hidden for a moment, the detector finds whoever else is there. They get a
+ * follower of their own, so that the user is still sought at full pace, where they were.
+ */
+function handOverStranger(tracker: Tracker): void {
+  'worklet';
+  const frame = tracker.frame!;
+  const [first] = tracker.followers;
+  const stranger = { ...createFollower(), best: first.best };
+  first.best = null;
+  concludeLooks(stranger, frame.thumbnail, frame.ts);
+  tracker.followers.splice(++frame.turn, 0, stranger);
+}
+
 export function continueFrame(tracker: Tracker, finding: Finding): Look | null {
   'worklet';
   const { ts, thumbnail, turn } = tracker.frame!;
   const follower = tracker.followers[turn];
   takeFinding(follower, finding, ts);
   if (follower.untried.length > 0) return follower.untried[0].look;
+  if (turn === 0 && hasStrayed(follower, ts)) handOverStranger(tracker);
   concludeLooks(follower, thumbnail, ts);
   return nextTurn(tracker);
 }
