@@ -86,7 +86,7 @@ describe.each([1, 2])('with noise of seed %p', (seed) => {
 
   test('lying on one side, or on a sofa with an arm hanging, holds nothing', () => {
     const standing = film('plank', stand(60_000), { yaw: 0, distance: 3, fps: 30, noise: 1, seed });
-    expect(playFrames('plank', paced(rolled(standing, 90))).heldSeconds).toBe(0);
+    expect(playFrames('plank', paced('plank', rolled(standing, 90))).heldSeconds).toBe(0);
     expect(planks(lieOnSofa(60_000)).heldSeconds).toBe(0);
     expect(planks(lieOnSofa(60_000), { confidence: { left_elbow: 0 } }).heldSeconds).toBe(0);
   });

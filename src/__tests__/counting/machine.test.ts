@@ -151,7 +151,10 @@ describe('lost sight', () => {
     (gapMs, gap) => {
       for (let startMs = 6000; startMs < 6300; startMs += 30) {
         const script = [plank(startMs), gap(gapMs), plank(6000)];
-        const frames = paced(perform(script, { orientation: 'landscape', fps: 30, noise: 1 }));
+        const frames = paced(
+          'plank',
+          perform(script, { orientation: 'landscape', fps: 30, noise: 1 })
+        );
         expect(playFrames('plank', frames)).toMatchObject({ states: ['active'], reps: 1 });
       }
     }

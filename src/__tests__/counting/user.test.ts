@@ -203,7 +203,7 @@ describe('a skeleton that jumps', () => {
     const once = (ts) => ts >= 9000 + phase && ts < 9400 + phase;
     const often = (ts) => ts > 3000 && (ts - 1000 - phase) % 4000 < 400;
     for (const taken of [once, often]) {
-      const { reps, states } = playFrames('squat', paced(reflected(shift, taken)));
+      const { reps, states } = playFrames('squat', paced('squat', reflected(shift, taken)));
       expect([[19, 20].includes(reps) || reps, states]).toEqual([true, ['active']]);
     }
   });

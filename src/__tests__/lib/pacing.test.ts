@@ -16,36 +16,41 @@ function fpsBetween(frames, from, to) {
 }
 
 test.each([
-  ['a plank', plank(20_000), 1, 1.5],
-  ['a rest', stand(20_000), 1, 1.5],
-  ['an empty room', absent(20_000), 4, 4.5],
-  ['squats of 2.5 s', squat({ reps: 8, ms: 2500 }), 6, 7],
-  ['squats of 0.7 s', squat({ reps: 30, ms: 700 }), 14, 15.1],
-])('%s gets the frames that it needs', (_, script, fewest, most) => {
-  const fps = fpsBetween(paced(filmed(script, { noise: 0.5 })), 5000, 20_000);
+  ['a plank', 'plank', plank(20_000), 1, 1.5],
+  ['a rest', 'squat', stand(20_000), 1, 1.5],
+  ['an empty room', 'squat', absent(20_000), 4, 4.5],
+  ['squats of 2.5 s', 'squat', squat({ reps: 8, ms: 2500 }), 6, 7],
+  ['squats of 0.7 s', 'squat', squat({ reps: 30, ms: 700 }), 14, 15.1],
+])('%s gets the frames that it needs', (_, exercise, script, fewest, most) => {
+  const fps = fpsBetween(paced(exercise, filmed(script, { noise: 0.5 })), 5000, 20_000);
   expect(fps).toBeGreaterThanOrEqual(fewest);
   expect(fps).toBeLessThanOrEqual(most);
 });
 
 test('a quick rep after slow ones is seen at its bottom, before its tempo is known', () => {
-  const frames = paced(filmed([squat({ reps: 2, ms: 3000 }), squat({ ms: 600 }), hold(500)]));
+  const frames = paced(
+    'squat',
+    filmed([squat({ reps: 2, ms: 3000 }), squat({ ms: 600 }), hold(500)])
+  );
   expect(Math.min(...frames.map(({ ts }) => Math.abs(ts - 6300)))).toBeLessThan(40);
 });
 
 test('a quick sway is not taken for quick reps', () => {
-  const frames = paced(filmed(squat({ reps: 20, ms: 600, depth: 0.08 }), { noise: 0 }));
+  const frames = paced('squat', filmed(squat({ reps: 20, ms: 600, depth: 0.08 }), { noise: 0 }));
   expect(fpsBetween(frames, 2000, 12_000)).toBeLessThan(12);
 });
 
 test('the limit holds, however fast the reps', () => {
-  expect(fpsBetween(paced(filmed(squat({ reps: 20, ms: 600 })), 8), 0, 12_000)).toBeCloseTo(8, 0);
+  expect(
+    fpsBetween(paced('squat', filmed(squat({ reps: 20, ms: 600 })), 8), 0, 12_000)
+  ).toBeCloseTo(8, 0);
 });
 
 test.each([
   ['a body', absent(5000)],
   ['a pair of knees', seenAs({ confidence: { knee: 0.45 } }, hold(5000))],
 ])('%s that vanishes is sought at full pace until the banner is due', (_, gone) => {
-  const frames = paced(filmed([plank(5000), gone], FLOOR_WORK));
+  const frames = paced('plank', filmed([plank(5000), gone], FLOOR_WORK));
   const missed = frames.find(({ ts, repeated }) => ts >= 5000 && !repeated).ts;
   expect(fpsBetween(frames, missed, missed + 1400)).toBeGreaterThan(14.5);
   expect(fpsBetween(frames, 8000, 10_000)).toBeLessThan(5);
@@ -55,30 +60,44 @@ test('a pose that differs from the last is soon checked, in case the model misre
   const [{ keypoints }] = filmed(plank(100), FLOOR_WORK);
   const standsFor = (kneeShift) => {
     const need = createNeed();
-    noteSkeleton(need, 0, keypoints);
+    noteSkeleton(need, 0, keypoints, []);
     noteSkeleton(
       need,
       1000,
       keypoints.map((point) =>
         point.name.endsWith('knee') ? { ...point, y: point.y + kneeShift } : point
-      )
+      ),
+      []
     );
     return [100, 300, 900, 1000].filter((ms) => mayRepeat(need, 1000 + ms)).at(-1);
   };
   expect([standsFor(1), standsFor(8)]).toEqual([900, 100]);
 });
 
-test("arms that bear no weight may come and go at no cost, but a pushup's may not", () => {
-  const wristsLost = (script) =>
-    seenAs(
-      { confidence: (name, ms) => (name.endsWith('wrist') && ms % 1000 > 300 ? 0.3 : 0.95) },
-      script
-    );
-  const slow = { reps: 6, ms: 2500 };
-  expect(fpsBetween(paced(filmed(wristsLost(squat(slow)))), 5000, 15_000)).toBeLessThan(7);
-  expect(
-    fpsBetween(paced(filmed(wristsLost(pushup(slow)), FLOOR_WORK)), 5000, 15_000)
-  ).toBeGreaterThan(11);
+describe('a joint that comes and goes', () => {
+  const SLOW = { reps: 6, ms: 2500 };
+  const SETS = { squat: [squat(SLOW), {}], pushup: [pushup(SLOW), FLOOR_WORK] };
+  function fpsWithFlickering(joint, exercise) {
+    const [script, scene] = SETS[exercise];
+    const confidence = (name, ms) => (name.endsWith(joint) && ms % 1000 > 300 ? 0.3 : 0.95);
+    return fpsBetween(paced(exercise, filmed(seenAs({ confidence }, script), scene)), 5000, 15_000);
+  }
+
+  test.each([
+    ['wrist', 'squat'],
+    ['shoulder', 'squat'],
+    ['knee', 'pushup'],
+  ])('costs nothing as the %s of a %s', (joint, exercise) => {
+    const unwatched = fpsWithFlickering('nose', exercise);
+    expect(fpsWithFlickering(joint, exercise)).toBeCloseTo(unwatched, 0);
+  });
+
+  test.each([
+    ['knee', 'squat'],
+    ['wrist', 'pushup'],
+  ])('is sought as the %s of a %s', (joint, exercise) => {
+    expect(fpsWithFlickering(joint, exercise)).toBeGreaterThan(11);
+  });
 });
 
 describe('pacing costs no rep', () => {
@@ -93,9 +112,9 @@ describe('pacing costs no rep', () => {
       squat({ ms: 600, depth: 0.6 }),
       hold(400),
     ];
-    expect(playFrames('squat', paced(filmed(squats, ON_THE_FLOOR))).reps).toBe(8);
+    expect(playFrames('squat', paced('squat', filmed(squats, ON_THE_FLOOR))).reps).toBe(8);
     const pushups = [pushup(), hold(4000 + offset), pushup({ reps: 5, ms: 700 }), hold(400)];
-    expect(playFrames('pushup', paced(filmed(pushups, FLOOR_WORK))).reps).toBe(6);
+    expect(playFrames('pushup', paced('pushup', filmed(pushups, FLOOR_WORK))).reps).toBe(6);
   });
 
   test.each(SEEDS)(
@@ -107,7 +126,7 @@ describe('pacing costs no rep', () => {
         rests.map((ms) => [hold(ms), pushup({ ms: 600 })]),
         hold(400),
       ];
-      const played = playFrames('pushup', paced(filmed(script, { ...FLOOR_WORK, seed })));
+      const played = playFrames('pushup', paced('pushup', filmed(script, { ...FLOOR_WORK, seed })));
       expect(played).toMatchObject({ reps: 21, hints: [] });
     }
   );
@@ -117,7 +136,7 @@ describe('pacing costs no rep', () => {
     (seed) => {
       const unlucky = (ms) => (Math.imul(Math.round(ms) ** 2 + seed, 0x9e3779b1) >>> 8) % 5 === 0;
       const confidence = (name, ms) => (name.endsWith('knee') && unlucky(ms) ? 0.45 : 0.95);
-      const frames = paced(filmed(plank(61_000), { ...FLOOR_WORK, seed, confidence }));
+      const frames = paced('plank', filmed(plank(61_000), { ...FLOOR_WORK, seed, confidence }));
       expect(playFrames('plank', frames)).toMatchObject({ reps: 6, states: ['active'] });
     }
   );
@@ -127,7 +146,7 @@ describe('pacing costs no rep', () => {
     (gapMs) => {
       for (let timing = 0; timing < 10; timing++) {
         const script = [plank(6000 + timing * 27), absent(gapMs), hold(5000)];
-        const played = playFrames('plank', paced(filmed(script, FLOOR_WORK)));
+        const played = playFrames('plank', paced('plank', filmed(script, FLOOR_WORK)));
         expect(played).toMatchObject({ reps: 1, states: ['active'] });
       }
     }

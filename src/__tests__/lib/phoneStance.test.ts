@@ -46,8 +46,8 @@ describe('the tilt', () => {
 
 describe('a phone on the floor', () => {
   const SET = [stand(READY_MS), squat({ reps: 5 }), stand(2000)];
-  const film = (script, filming) =>
-    paced(perform(script, { yaw: 20, height: 0.1, noise: 1, fps: 30, ...filming }));
+  const film = (script, filming, exercise = 'squat') =>
+    paced(exercise, perform(script, { yaw: 20, height: 0.1, noise: 1, fps: 30, ...filming }));
 
   test.each([42, 50, 60])('that leans back %s° is named, and form is not', (lean) => {
     const frames = withTilt(film(SET, { pitch: lean, distance: 1.3 }), () => ({ lean }));
@@ -80,7 +80,11 @@ describe('a phone on the floor', () => {
     { lean: 55, roll: 0 },
     { lean: 15, roll: 44 },
   ])('pays no plank to someone standing, at a lean of $lean° and a roll of $roll°', (tilt) => {
-    const standing = film(stand(30_000), { pitch: tilt.lean, distance: tilt.roll ? 3 : 1 });
+    const standing = film(
+      stand(30_000),
+      { pitch: tilt.lean, distance: tilt.roll ? 3 : 1 },
+      'plank'
+    );
     const scenes = coachFrames(
       'plank',
       withTilt(rolled(standing, tilt.roll), () => tilt)
@@ -89,7 +93,7 @@ describe('a phone on the floor', () => {
   });
 
   test('times no hold while it leans too far, says so, and times it once it is stood up', () => {
-    const frames = film(plank(25_000), { orientation: 'landscape', yaw: 90, pitch: 8 });
+    const frames = film(plank(25_000), { orientation: 'landscape', yaw: 90, pitch: 8 }, 'plank');
     const scenes = coachFrames(
       'plank',
       withTilt(frames, (ms) => ({ lean: ms < 12_000 ? 55 : 8 }))

@@ -16,8 +16,8 @@ import {
   turnedClockwise,
 } from '../support/dottedBody';
 
-const ALONE = { userAt: null, searching: false };
-const SEARCHING = { userAt: null, searching: true };
+const ALONE = { userAt: null, searching: false, joints: ['hip', 'knee'] };
+const SEARCHING = { ...ALONE, searching: true };
 
 /** Films `pictureAt(ms)` at 30 frames a second. Each frame lists the models that ran on it. */
 async function film(ms, pictureAt, { attentionAt = () => ALONE, models = DOT_MODELS } = {}) {
@@ -277,7 +277,7 @@ describe('other people', () => {
   });
 
   test('the one whom the session chooses comes first, and is the only one kept', async () => {
-    const chosen = { userAt: { x: second, y: 240 }, searching: false };
+    const chosen = { ...ALONE, userAt: { x: second, y: 240 } };
     const frames = await film(600, () => two, {
       attentionAt: (ts) => (ts < 300 ? SEARCHING : chosen),
     });
@@ -286,7 +286,7 @@ describe('other people', () => {
 
   test('a user who is hidden for a moment is seen in the first frame after it', async () => {
     const onlyOther = drawPeople(760, 480, [330]);
-    const user = { userAt: { x: first, y: 240 }, searching: false };
+    const user = { ...ALONE, userAt: { x: first, y: 240 } };
     const frames = await film(1600, (ts) => (ts < 600 ? one : ts < 1150 ? onlyOther : two), {
       attentionAt: (ts) => ({ ...user, searching: ts > 600 }),
     });

@@ -38,7 +38,9 @@ const runtime = createWorkletRuntime({ now: () => phone.nowMs });
 const PORTRAIT_BODY = drawBody(480, 640);
 const LANDSCAPE_BODY = drawBody(640, 480);
 
-async function mountSource(attention = () => ({ userAt: null, searching: false })) {
+const ALONE = { userAt: null, searching: false, joints: ['hip', 'knee'] };
+
+async function mountSource(attention = () => ALONE) {
   const [frames, faults] = [[], []];
   const source = (active) => (
     <CameraPoseSource
@@ -211,7 +213,7 @@ test('a still body gives a pose for every frame, and runs the model once a secon
 });
 
 test("the session's attention reaches the camera's thread, and the people found come back", async () => {
-  let attention = { userAt: null, searching: true };
+  let attention = { ...ALONE, searching: true };
   const { frames, faults, send } = await mountSource(() => attention);
   const two = drawPeople(640, 480, [0, 280]);
   const noses = ({ keypoints, others }) =>
@@ -219,7 +221,7 @@ test("the session's attention reaches the camera's thread, and the people found 
   send(two, 0);
   expect(noses(frames[0])).toEqual([2, 3]);
 
-  attention = { userAt: { x: 320, y: 150 }, searching: false };
+  attention = { ...ALONE, userAt: { x: 320, y: 150 } };
   send(two, 100);
   send(two, 200);
   expect([faults, noses(frames[2])]).toEqual([[], [3]]);

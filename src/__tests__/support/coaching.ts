@@ -46,7 +46,7 @@ export const scenesOf = (exercise, script, filming = {}) =>
 
 /** With the phone on the floor, a pixel of noise, and the app's pacing. */
 export const scenesAtHome = (exercise, script, filming = {}) =>
-  coachFrames(exercise, paced(perform(script, { ...FILMING[exercise], ...filming })));
+  coachFrames(exercise, paced(exercise, perform(script, { ...FILMING[exercise], ...filming })));
 
 /** Props the phone, walks back, does this, and comes to the phone for Finish. */
 export function wholeVisit(script) {

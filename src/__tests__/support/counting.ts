@@ -39,7 +39,7 @@ export function play(exercise, script, filming = {}, firstState = 'active') {
 export function playAtHome(exercise, script, { maxFps = 15, ...filming } = {}) {
   const phone = { ...ON_THE_FLOOR, ...(exercise !== 'squat' && { pitch: 8 }) };
   const frames = film(exercise, script, { ...phone, fps: 30, noise: 1, ...filming });
-  return playFrames(exercise, paced(frames, maxFps));
+  return playFrames(exercise, paced(exercise, frames, maxFps));
 }
 
 /** The same keypoints, from a source that declares the model's error. */

@@ -1,3 +1,4 @@
+import { EXERCISE_RULES } from '@/features/counting/exercises';
 import { createNeed, mayRepeat, noteSkeleton, wantedFps } from '@/features/pose/lib/need';
 import { createPacer, isFrameDue, scheduleNextFrame } from '@/features/pose/lib/pacing';
 import { HIPS, KNEES, shiftBetween, SHOULDERS } from '@/features/pose/lib/skeleton';
@@ -9,7 +10,7 @@ const VISIBLE_SHIFT = 0.02;
  * What the app's pacing makes of a camera's frames. Some are dropped, and some repeat the last pose
  * in place of running the model: those are marked `repeated`.
  */
-export function paced(frames, maxFps = 15) {
+export function paced(exercise, frames, maxFps = 15) {
   const pacer = createPacer(maxFps);
   const need = createNeed();
   return frames.flatMap((frame) => {
@@ -19,7 +20,7 @@ export function paced(frames, maxFps = 15) {
       mayRepeat(need, ts) &&
       keypoints.length > 0 &&
       shiftBetween(need.skeleton, keypoints, [SHOULDERS, HIPS, KNEES]) < VISIBLE_SHIFT;
-    if (!repeated) noteSkeleton(need, ts, keypoints);
+    if (!repeated) noteSkeleton(need, ts, keypoints, EXERCISE_RULES[exercise].placementJoints);
     scheduleNextFrame(pacer, ts, wantedFps(need, ts));
     return [{ ...frame, keypoints: need.skeleton, repeated }];
   });

@@ -70,6 +70,8 @@ export interface Attention {
   searching: boolean;
   /** True asks for the user to be read afresh in every frame, even if the picture is still. */
   closely: boolean;
+  /** The joints that the exercise needs. One that vanishes is sought at full pace. */
+  joints: LimbJoint[];
 }
 
 export interface PoseSourceProps {

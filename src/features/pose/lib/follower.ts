@@ -1,3 +1,4 @@
+import type { LimbJoint } from '../types';
 import {
   type Belief,
   BELIEVED,
@@ -195,13 +196,18 @@ export function hasStrayed({ belief, best, place }: Follower, ts: number): boole
 }
 
 /** Call once the looks of a frame are done, if it had any. */
-export function concludeLooks(follower: Follower, thumbnail: Thumbnail, ts: number): void {
+export function concludeLooks(
+  follower: Follower,
+  thumbnail: Thumbnail,
+  ts: number,
+  needed: LimbJoint[]
+): void {
   'worklet';
   const { belief, need } = follower;
   const skeleton = toSkeleton(updateBelief(belief, follower.best, ts), thumbnail);
   const found = skeleton.length > 0;
   const hadBody = hasBody(follower);
-  noteSkeleton(need, ts, skeleton);
+  noteSkeleton(need, ts, skeleton, needed);
   noteSeen(follower.changes, thumbnail, found ? need.confirmed : !hadBody);
   if (found) follower.place = boxAround(skeleton, PLACE_MARGIN);
   else if (!isRemembered(belief, ts)) follower.place = null;

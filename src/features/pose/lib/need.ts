@@ -1,11 +1,11 @@
 import { LOST_AFTER_MS } from '../limits';
+import type { LimbJoint } from '../types';
 import { createMovement, isStill, type Movement, noteMovement } from './movement';
 import {
   ELBOWS,
   HIPS,
   isPairSeen,
   KNEES,
-  middleOfPair,
   shiftBetween,
   SHOULDERS,
   type Skeleton,
@@ -30,7 +30,13 @@ const UNCONFIRMED_REPEAT_MS = 190;
 /** In sizes of the body. At the hips of a plank, this is about 5 degrees. */
 const CONFIRMING_SHIFT = 0.016;
 
-const WATCHED_PAIRS = [SHOULDERS, ELBOWS, WRISTS, HIPS, KNEES];
+const WATCHED_PAIRS: { joint: LimbJoint; pair: number }[] = [
+  { joint: 'shoulder', pair: SHOULDERS },
+  { joint: 'elbow', pair: ELBOWS },
+  { joint: 'wrist', pair: WRISTS },
+  { joint: 'hip', pair: HIPS },
+  { joint: 'knee', pair: KNEES },
+];
 
 /** How much of the model one body needs: much for fast reps, and little for a plank or a rest. */
 export interface Need {
@@ -57,20 +63,18 @@ export function createNeed(): Need {
   };
 }
 
-/** An exercise is read from the limbs that bear the body. Arms that bear nothing come and go. */
-function freeLimbs(skeleton: Skeleton): number[] {
-  'worklet';
-  const [hips, knees, wrists] = [HIPS, KNEES, WRISTS].map((pair) => middleOfPair(skeleton, pair).y);
-  return wrists > Math.max(hips, knees) ? [] : [ELBOWS, WRISTS];
-}
-
 function missedWithin({ missedAt }: Need, ts: number, ms: number): boolean {
   'worklet';
   return missedAt.some((time) => time !== null && ts - time <= ms);
 }
 
-/** Takes what the model found. */
-export function noteSkeleton(need: Need, ts: number, skeleton: Skeleton): void {
+/** Takes what the model found. Joints that are not `needed` may come and go at no cost. */
+export function noteSkeleton(
+  need: Need,
+  ts: number,
+  skeleton: Skeleton,
+  needed: LimbJoint[]
+): void {
   'worklet';
   const before = need.skeleton;
   const found = skeleton.length > 0;
@@ -80,20 +84,19 @@ export function noteSkeleton(need: Need, ts: number, skeleton: Skeleton): void {
   if (found) noteMovement(need.movement, ts, skeleton);
   const shift = (pairs: number[]) =>
     found && before.length > 0 ? shiftBetween(before, skeleton, pairs) : NaN;
-  const unneeded = found ? freeLimbs(skeleton) : [];
-  need.missedAt = WATCHED_PAIRS.map((pair, at) => {
+  need.missedAt = WATCHED_PAIRS.map(({ joint, pair }, at) => {
     if (isPairSeen(skeleton, pair)) return null;
-    return unneeded.includes(pair) ? -Infinity : (need.missedAt[at] ?? ts);
+    return needed.includes(joint) ? (need.missedAt[at] ?? ts) : -Infinity;
   });
   need.confirmed =
     shift([SHOULDERS, HIPS, KNEES]) < CONFIRMING_SHIFT &&
-    WATCHED_PAIRS.every((pair) => isPairSeen(before, pair) === isPairSeen(skeleton, pair));
+    WATCHED_PAIRS.every(({ pair }) => isPairSeen(before, pair) === isPairSeen(skeleton, pair));
   need.speed = (1000 * shift([SHOULDERS, HIPS])) / (ts - need.lookedAt) || 0;
   need.skeleton = skeleton;
   need.lookedAt = ts;
 }
 
-/** True from when a joint, or the whole body, goes missing until the banner would show. */
+/** True from when a needed joint, or the whole body, goes missing until the banner would show. */
 export function isInDoubt(need: Need, ts: number): boolean {
   'worklet';
   return missedWithin(need, ts, LOST_AFTER_MS);

@@ -117,18 +117,18 @@ function handOverStranger(tracker: Tracker): void {
   const [first] = tracker.followers;
   const stranger = { ...createFollower(), best: first.best };
   first.best = null;
-  concludeLooks(stranger, frame.thumbnail, frame.ts);
+  concludeLooks(stranger, frame.thumbnail, frame.ts, frame.attention.joints);
   tracker.followers.splice(++frame.turn, 0, stranger);
 }
 
 export function continueFrame(tracker: Tracker, finding: Finding): Look | null {
   'worklet';
-  const { ts, thumbnail, turn } = tracker.frame!;
+  const { ts, thumbnail, attention, turn } = tracker.frame!;
   const follower = tracker.followers[turn];
   takeFinding(follower, finding, ts);
   if (follower.untried.length > 0) return follower.untried[0].look;
   if (turn === 0 && hasStrayed(follower, ts)) handOverStranger(tracker);
-  concludeLooks(follower, thumbnail, ts);
+  concludeLooks(follower, thumbnail, ts, attention.joints);
   return nextTurn(tracker);
 }
 

@@ -134,7 +134,12 @@ export function createUser(exercise: Exercise): User {
     read: () => ({
       ...(user?.counter ?? nobody).read(),
       ...earned,
-      attention: { userAt: user && placeOf(user.body), searching, closely },
+      attention: {
+        userAt: user && placeOf(user.body),
+        searching,
+        closely,
+        joints: rules.placementJoints,
+      },
     }),
   };
 }
