@@ -84,12 +84,13 @@ describe('a joint that comes and goes', () => {
   }
 
   test.each([
-    ['wrist', 'squat'],
-    ['shoulder', 'squat'],
-    ['knee', 'pushup'],
-  ])('costs nothing as the %s of a %s', (joint, exercise) => {
-    const unwatched = fpsWithFlickering('nose', exercise);
-    expect(fpsWithFlickering(joint, exercise)).toBeCloseTo(unwatched, 0);
+    ['wrist', 'squat', 7],
+    ['shoulder', 'squat', 7],
+    ['knee', 'pushup', 8],
+  ])('costs nothing as the %s of a %s', (joint, exercise, most) => {
+    const fps = fpsWithFlickering(joint, exercise);
+    expect(fps).toBeLessThan(most);
+    expect(fps).toBeCloseTo(fpsWithFlickering('nose', exercise), 0);
   });
 
   test.each([
